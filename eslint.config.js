@@ -1,0 +1,78 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const i18next = require('eslint-plugin-i18next');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/.expo',
+    'android',
+    'dist',
+    'ios',
+    'playwright-report',
+    'screenshots',
+    'server',
+    'src/api/schema.d.ts',
+    'test-results',
+  ]),
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['index.js', 'src/**/*.{js,jsx}'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'accessibilityHint',
+              'accessibilityLabel',
+              'alt',
+              'aria-label',
+              'description',
+              'hint',
+              'label',
+              'message',
+              'placeholder',
+              'subtitle',
+              'title',
+            ],
+          },
+        },
+      ],
+      'no-console': 'error',
+      'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/dev/**', '**/test/**'],
+              message: 'Production code receives fakes only through registerApp(services).',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: ['**/*.config.js', 'e2e/**', 'scripts/**'],
+    languageOptions: { globals: globals.node },
+  },
+  // Playwright fixtures receive a function named `use`, which is not React's hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);
