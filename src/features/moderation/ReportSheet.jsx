@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, ChipGroup, FormTextField, Notice, Sheet, Text } from '@/components';
+import { TEXT_LIMITS } from '@/constants/textLimits';
+import { useApi } from '@/hooks/useApi';
+import { useClientId } from '@/hooks/useClientId';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTextRules } from '@/hooks/useTextRules';
+
+const REPORT_REASONS = ['spam', 'impersonation', 'abuse', 'other'];
+
+/** The report form. `onReported` runs after a sent report's sheet has closed. */
+export function ReportSheet({ user, visible, onClose, onReported }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const isOffline = useIsOffline();
+  const getErrorMessage = useErrorMessage();
+  const getTextRules = useTextRules();
+  const [reportId, renewReportId] = useClientId();
+  const { control, formState, handleSubmit, reset } = useForm({
+    defaultValues: { reason: null, note: '' },
+  });
+  const reason = useController({
+    control,
+    name: 'reason',
+    rules: { required: t('moderation.report.reasonRequired') },
+  });
+  const createReport = useMutation({
+    mutationFn: (values) =>
+      api.POST('/reports', { body: { id: reportId, targetShortId: user.shortId, ...values } }),
+    onSuccess: onClose,
+  });
+
+  function handleDismiss() {
+    if (createReport.isSuccess) onReported();
+    createReport.reset();
+    reset();
+    renewReportId();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      onDismiss={handleDismiss}
+      isDirty={Boolean(formState.dirtyFields.note)}
+      title={t('moderation.report.action')}
+      footer={
+        <Button
+          size="large"
+          title={t('moderation.report.submit')}
+          loading={createReport.isPending}
+          disabled={isOffline}
+          onPress={handleSubmit((values) => createReport.mutate(values))}
+        />
+      }
+    >
+      <Text tone="secondary">{t('moderation.report.intro', { name: user.displayName })}</Text>
+      <ChipGroup label={t('moderation.report.reason')} error={reason.fieldState.error?.message}>
+        {REPORT_REASONS.map((value) => (
+          <Chip
+            key={value}
+            label={t(`moderation.report.reasons.${value}`)}
+            selected={reason.field.value === value}
+            onPress={() => reason.field.onChange(value)}
+          />
+        ))}
+      </ChipGroup>
+      <FormTextField
+        control={control}
+        name="note"
+        rules={getTextRules({ maxCount: TEXT_LIMITS.note })}
+        label={t('moderation.report.note')}
+        placeholder={t('moderation.report.notePlaceholder')}
+        maxCount={TEXT_LIMITS.note}
+        multiline
+      />
+      {createReport.isError && (
+        <Notice tone="danger" message={getErrorMessage(createReport.error)} />
+      )}
+    </Sheet>
+  );
+}
