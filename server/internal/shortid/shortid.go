@@ -5,6 +5,9 @@ import (
 	"crypto/rand"
 	"strings"
 	"unicode"
+
+	"octavo/server/api"
+	"octavo/server/internal/apperror"
 )
 
 const (
@@ -16,6 +19,9 @@ const (
 
 	profileCodePrefix = "APP://P/"
 )
+
+// ErrMalformed reports input that cannot be an ID.
+var ErrMalformed = apperror.New(api.ErrorCodeInvalidShortID, "shortId must have %d characters from %s", Length, Alphabet)
 
 // digitZeros holds the Arabic-Indic, Persian and Devanagari digit zero.
 var digitZeros = []rune{'\u0660', '\u06F0', '\u0966'}
@@ -30,14 +36,13 @@ func Generate() string {
 	return string(characters[:])
 }
 
-// Parse returns the canonical form of a typed ID or a pasted profile code, and whether it is
-// well-formed.
-func Parse(input string) (string, bool) {
+// Parse returns the canonical form of a typed ID or a pasted profile code, or ErrMalformed.
+func Parse(input string) (string, error) {
 	shortID := strings.TrimPrefix(strings.Map(normalizeCharacter, input), profileCodePrefix)
 	if len(shortID) != Length || strings.Trim(shortID, Alphabet) != "" {
-		return "", false
+		return "", ErrMalformed
 	}
-	return shortID, true
+	return shortID, nil
 }
 
 func normalizeCharacter(character rune) rune {

@@ -1,0 +1,68 @@
+// Package database opens and migrates PostgreSQL, and holds the query helpers that features share.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"octavo/server/internal/clock"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Open connects a pool of poolSize connections. GORM's automatic timestamps use timeSource.
+func Open(ctx context.Context, databaseURL string, poolSize int, timeSource clock.Clock) (*gorm.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.ConnectTimeout = connectTimeout
+	// JIT compilation takes longer than any of the server's queries.
+	connectionConfig.RuntimeParams["jit"] = "off"
+
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	if err := pool.PingContext(ctx); err != nil {
+		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
+	}
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		SkipDefaultTransaction: true,
+		DisableAutomaticPing:   true,
+		NowFunc:                timeSource.Now,
+		// Statements contain personal data. Callers log the returned errors instead.
+		Logger: logger.Discard,
+	})
+}
+
+// Ping checks that PostgreSQL answers.
+func Ping(ctx context.Context, db *gorm.DB) error {
+	return db.WithContext(ctx).Exec("SELECT 1").Error
+}
+
+// Close closes the connection pool of db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}

@@ -1,0 +1,25 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"octavo/server/api"
+)
+
+// Contact records that OwnerID added ContactID.
+type Contact struct {
+	OwnerID   uuid.UUID `gorm:"primaryKey"`
+	ContactID uuid.UUID `gorm:"primaryKey"`
+	Source    api.ContactSource
+	CreatedAt time.Time
+}
+
+// Bookmark saves another user's link. LinkID is nil after that link is deleted.
+type Bookmark struct {
+	ID        uuid.UUID
+	OwnerID   uuid.UUID
+	LinkID    *uuid.UUID
+	CreatedAt time.Time
+}
