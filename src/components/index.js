@@ -52,5 +52,5 @@ export { ErrorNotice, ErrorState } from './states/ErrorState';
 export { Notice } from './states/Notice';
 export { OfflineBanner } from './states/OfflineBanner';
 export { PaginatedList } from './states/PaginatedList';
-export { QueryView } from './states/QueryView';
+export { QueryPlaceholder, QueryView } from './states/QueryView';
 export { Skeleton, SkeletonList } from './states/Skeleton';

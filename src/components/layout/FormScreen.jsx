@@ -12,8 +12,11 @@ import { useBottomInset } from './useBottomInset';
 // Space under the focused input for its hint or error.
 const FIELD_MESSAGE_HEIGHT = 48;
 
-/** A screen with inputs: it scrolls the focused one clear of the keyboard and of `footer`. */
-export function FormScreen({ footer, contentClassName, children, ...frameProps }) {
+/**
+ * A screen with inputs: it scrolls the focused one clear of the keyboard and of `footer`.
+ * A new `contentKey` remounts the content, scrolled to the top.
+ */
+export function FormScreen({ footer, contentKey, contentClassName, children, ...frameProps }) {
   const bottomInset = useBottomInset();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
@@ -21,6 +24,7 @@ export function FormScreen({ footer, contentClassName, children, ...frameProps }
   return (
     <ScreenFrame footerHeight={footerHeight} {...frameProps}>
       <KeyboardAwareScrollView
+        key={contentKey}
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
