@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, ScreenHeader, useDiscardGuard, useGoBack, useToast } from '@/components';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { ProfileFields } from './ProfileFields';
+import { SubmitFooter } from './SubmitFooter';
+import { useSaveProfile } from './useSaveProfile';
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  const { photoUrl, displayName, category, bio } = useCurrentUser();
+  const goBack = useGoBack();
+  const showToast = useToast();
+  const saveProfile = useSaveProfile();
+  const { control, handleSubmit, formState } = useForm({
+    mode: 'onChange',
+    defaultValues: { photoUrl, displayName, category, bio },
+  });
+  const { allowLeave } = useDiscardGuard(formState.isDirty);
+
+  function finishEditing() {
+    showToast({ message: t('profile.edit.saved') });
+    allowLeave();
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('profile.edit.title')} />}
+      offlineMessage={t('profile.form.offline')}
+      footer={
+        <SubmitFooter
+          title={t('common.save')}
+          mutation={saveProfile}
+          onPress={handleSubmit((values) =>
+            saveProfile.mutate(values, { onSuccess: finishEditing }),
+          )}
+        />
+      }
+    >
+      <ProfileFields control={control} />
+    </FormScreen>
+  );
+}
