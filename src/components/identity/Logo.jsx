@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { twMerge } from 'tailwind-merge';
 
 import { useColors } from '@/theme';
@@ -18,10 +18,10 @@ export function Logo({ size = 28, wordmark = false, onDark = false, className })
       <View aria-hidden>
         <Svg width={size * 0.7} height={size} viewBox="0 0 70 100">
           <G fill="none" strokeWidth={11}>
-            <Rect x={13} y={6} width={44} height={52} rx={22} stroke={colors.logo} />
-            <Rect x={8} y={38} width={54} height={56} rx={27} stroke={lowerColor} />
+            <Circle cx={35} cy={30} r={24} stroke={colors.logo} />
+            <Circle cx={35} cy={66} r={28} stroke={lowerColor} />
             {/* Redraws one side of the upper link above the lower one, so that they interlock. */}
-            <Path d="M57 30v6a22 22 0 0 1-22 22" stroke={colors.logo} />
+            <Path d="M59 30a24 24 0 0 1-24 24" stroke={colors.logo} />
           </G>
         </Svg>
       </View>

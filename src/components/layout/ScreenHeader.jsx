@@ -23,7 +23,7 @@ export function ScreenHeader({
       {leading !== 'none' && (
         <IconButton
           icon={leading === 'close' ? 'close' : 'arrow-back'}
-          label={leading === 'close' ? t('components.close') : t('components.back')}
+          label={leading === 'close' ? t('common.close') : t('common.back')}
           variant={onDark ? 'overlay' : 'tinted'}
           onPress={onLeadingPress ?? goBack}
         />

@@ -62,7 +62,7 @@ function DialogCard({ title, message, confirmTitle, cancelTitle, destructive, ic
           <ButtonRow className="flex-wrap-reverse">
             <Button
               variant="secondary"
-              title={cancelTitle ?? t('components.cancel')}
+              title={cancelTitle ?? t('common.cancel')}
               onPress={() => onResult(false)}
             />
             <Button

@@ -45,7 +45,7 @@ function SheetHeader({ title, dragOffset, onClose }) {
           >
             {title}
           </Text>
-          <IconButton icon="close" label={t('components.close')} onPress={() => onClose()} />
+          <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
         </View>
       </View>
     </GestureDetector>

@@ -23,7 +23,7 @@ export function useErrorToast() {
         tone: 'danger',
         message: getErrorMessage(error),
         // As a mutation's onError, this function receives the variables as its second argument.
-        action: typeof retry === 'function' && { title: t('components.retry'), onPress: retry },
+        action: typeof retry === 'function' && { title: t('common.retry'), onPress: retry },
       }),
     [getErrorMessage, showToast, t],
   );

@@ -20,7 +20,7 @@ export function ErrorState({ error, onRetry, ...emptyStateProps }) {
       title={t('components.errorTitle')}
       message={message}
       action={
-        onRetry && { title: t('components.retry'), icon: 'refresh', onPress: () => onRetry() }
+        onRetry && { title: t('common.retry'), icon: 'refresh', onPress: () => onRetry() }
       }
       {...emptyStateProps}
     />
@@ -37,7 +37,7 @@ export function ErrorNotice({ error, onRetry, className }) {
     <Notice
       tone="danger"
       message={getErrorMessage(error)}
-      action={onRetry && { title: t('components.retry'), onPress: () => onRetry() }}
+      action={onRetry && { title: t('common.retry'), onPress: () => onRetry() }}
       className={className}
     />
   );

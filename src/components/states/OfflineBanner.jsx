@@ -25,7 +25,7 @@ export function OfflineBanner({ message, className }) {
     >
       <Icon name="cloud-offline" size={17} tone="warning" />
       <Text variant="caption" weight="bold" tone="warning">
-        {t('components.offline')}
+        {t('common.offline')}
       </Text>
       {Boolean(message) && (
         <Text variant="caption" tone="warning" className="shrink">
