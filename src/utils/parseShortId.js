@@ -1,3 +1,5 @@
+import { removeInvisibleMarks, toAsciiDigits } from './text';
+
 export const SHORT_ID_LENGTH = 8;
 
 const PROFILE_CODE_PREFIX = 'app://p/';
@@ -5,31 +7,19 @@ const PROFILE_CODE_PATTERN = /^app:\/\/p\/([A-HJ-NP-Z2-9]{8})$/;
 const EMBEDDED_PROFILE_CODE_PATTERN = /APP:\/\/P\/([A-Z0-9]{8})(?![A-Z0-9])/;
 // A profile code prefix, a label such as "Octavo ID: ", or the "@" or "#" of a handle.
 const PREFIX_PATTERN = /^(?:.*APP:\/\/P\/|.*:\s|.*\bID:|[@#])/s;
-const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 // Whitespace, dashes, quotes, brackets, sentence punctuation and chat markup.
 const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Pi}\p{Pf}\p{Ps}\p{Pe}"'`*_.,!·\u2212\u060C\u0964]/gu;
-// Arabic-Indic, Persian and Devanagari digits.
-const LOCAL_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F]/g;
-const LOCAL_ZERO_CODE_POINTS = [0x0966, 0x06f0, 0x0660];
 
 /**
  * @typedef {'empty' | 'invalidCharacter' | 'excludedCharacter' | 'invalidLength'} ShortIdErrorCode
  */
-
-function convertDigitToAscii(digit) {
-  const codePoint = digit.codePointAt(0);
-  return String(codePoint - LOCAL_ZERO_CODE_POINTS.find((zero) => zero <= codePoint));
-}
 
 /**
  * Reduces typed or pasted text to the characters that may form an ID, without validating them.
  * @param {string} input
  */
 export function normalizeShortId(input) {
-  const text = input
-    .normalize('NFKC')
-    .replace(FORMAT_CHARACTER_PATTERN, '')
-    .replace(LOCAL_DIGIT_PATTERN, convertDigitToAscii)
+  const text = toAsciiDigits(removeInvisibleMarks(input.normalize('NFKC')))
     .toUpperCase()
     .trim();
   return (
