@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Notice, useAnnouncement, useGoBack } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { usePurchase } from './usePurchase';
+
+const TONES_BY_OUTCOME = {
+  cancelled: 'info',
+  nothingToRestore: 'info',
+  receiptUnsent: 'warning',
+  receiptRejected: 'danger',
+  purchaseFailed: 'danger',
+  restoreFailed: 'danger',
+};
+
+function OutcomeNotice({ outcome }) {
+  const { t } = useTranslation();
+  const tone = TONES_BY_OUTCOME[outcome];
+  const message = t(`subscription.outcomes.${outcome}`);
+  // Notice announces the danger tone itself.
+  useAnnouncement(tone === 'danger' ? undefined : message);
+
+  return <Notice tone={tone} message={message} />;
+}
+
+/** `offer` is undefined until it has loaded, and null when subscriptions are unavailable. */
+export function PurchaseActions({ offer }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const isOffline = useIsOffline();
+  const { runAction, runningAction, outcome } = usePurchase();
+  const isUnavailable = offer === null;
+
+  return (
+    <View className="gap-2">
+      {outcome in TONES_BY_OUTCOME && <OutcomeNotice outcome={outcome} />}
+      {isUnavailable ? (
+        <Button size="large" title={t('subscription.continueFree')} onPress={goBack} />
+      ) : (
+        <Button
+          size="large"
+          title={
+            outcome === 'receiptUnsent' ? t('subscription.activate') : t('subscription.subscribe')
+          }
+          loading={runningAction === 'subscribe'}
+          disabled={!offer || isOffline || runningAction === 'restore'}
+          onPress={() => runAction('subscribe')}
+        />
+      )}
+      <View className="flex-row flex-wrap justify-center gap-x-2">
+        {!isUnavailable && (
+          <Button
+            variant="text"
+            size="small"
+            title={t('subscription.restore')}
+            loading={runningAction === 'restore'}
+            disabled={isOffline || runningAction === 'subscribe'}
+            onPress={() => runAction('restore')}
+          />
+        )}
+        <Button
+          variant="text"
+          size="small"
+          title={t('subscription.terms')}
+          onPress={() => router.navigate('/legal/terms')}
+        />
+        <Button
+          variant="text"
+          size="small"
+          title={t('subscription.privacy')}
+          onPress={() => router.navigate('/legal/privacy')}
+        />
+      </View>
+    </View>
+  );
+}
