@@ -1,0 +1,1 @@
+export { UserSearchScreen as default } from '@/features/network/UserSearchScreen';

@@ -1,0 +1,107 @@
+import * as Clipboard from 'expo-clipboard';
+import { useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Button, FormTextField, Sheet, useToast } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { normalizeShortId, parseShortId } from '@/utils/parseShortId';
+
+import { openProfile } from './openProfile';
+import { useOfflineScanStore } from './useOfflineScanStore';
+import { useProfileOutcome } from './useProfileOutcome';
+
+const EXAMPLE_SHORT_ID = 'ABCD 2345';
+// Both types show Latin letters, whatever the keyboard's language is.
+const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
+
+/** Opens the profile of a typed ID. Offline, it saves the ID with the offline scans. */
+export function AddByIdSheet({ visible, onClose }) {
+  const { t } = useTranslation();
+  const getProfileOutcome = useProfileOutcome();
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const saveScan = useOfflineScanStore((state) => state.saveScan);
+  const shortIdToOpenRef = useRef(null);
+  const { control, getValues, handleSubmit, reset, setValue } = useForm({
+    defaultValues: { input: '' },
+  });
+
+  // The input is kept until it has loaded a profile, so that a typo can be corrected.
+  useEffect(() => {
+    if (visible && getProfileOutcome(normalizeShortId(getValues('input'))) === 'loaded') reset();
+  }, [visible, getProfileOutcome, getValues, reset]);
+
+  function validateInput(input) {
+    const { errorCode } = parseShortId(input);
+    if (!errorCode) return true;
+    return t(`network.addById.errors.${errorCode}`, { length: normalizeShortId(input).length });
+  }
+
+  async function pasteInput() {
+    const text = await Clipboard.getStringAsync();
+    if (text) setValue('input', parseShortId(text).shortId ?? text, { shouldValidate: true });
+  }
+
+  function submitInput({ input }) {
+    const { shortId } = parseShortId(input);
+    if (isOffline) {
+      saveScan({ shortId, source: 'id' });
+      showToast({ message: t('network.offlineScans.saved') });
+      reset();
+    } else {
+      shortIdToOpenRef.current = shortId;
+    }
+    onClose();
+  }
+
+  function openSubmittedProfile() {
+    if (shortIdToOpenRef.current) openProfile(shortIdToOpenRef.current, 'id');
+    shortIdToOpenRef.current = null;
+  }
+
+  const submitForm = () => handleSubmit(submitInput)();
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('network.addById.title')}
+      onClose={onClose}
+      onDismiss={openSubmittedProfile}
+      footer={
+        <Button
+          size="large"
+          title={isOffline ? t('network.addById.saveForLater') : t('network.addById.openProfile')}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="input"
+        rules={{ validate: validateInput }}
+        label={t('network.addById.label')}
+        hint={isOffline ? t('network.addById.offlineHint') : t('network.addById.hint')}
+        placeholder={EXAMPLE_SHORT_ID}
+        ltr
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType={KEYBOARD_TYPE}
+        returnKeyType="go"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+        accessory={
+          <Button
+            variant="text"
+            size="small"
+            title={t('network.addById.paste')}
+            onPress={pasteInput}
+          />
+        }
+      />
+    </Sheet>
+  );
+}

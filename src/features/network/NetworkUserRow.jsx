@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Badge, Button, IconButton, IconCircle, UserRow } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { openProfile } from './openProfile';
+import { useContactMutations } from './useContactMutations';
+
+// Below this width, in points at 100% text size, a labeled control leaves no room for the name.
+const LABELED_CONTROL_MIN_WIDTH = 360;
+
+function AddContactButton({ user, source, title, isCompact }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { addContact } = useContactMutations();
+  const label = t('network.actionForUser', { action: title, name: user.displayName });
+  const buttonProps = {
+    loading: addContact.isPending,
+    disabled: isOffline,
+    onPress: () => addContact.mutate({ user, source }),
+    className: 'me-1',
+  };
+
+  return isCompact ? (
+    <IconButton icon="person-add" iconSize={18} label={label} {...buttonProps} />
+  ) : (
+    <Button variant="tinted" size="small" title={title} aria-label={label} {...buttonProps} />
+  );
+}
+
+function ContactMark({ isCompact }) {
+  const { t } = useTranslation();
+
+  return isCompact ? (
+    <View role="img" aria-label={t('network.contact')} className="pe-0.5">
+      <IconCircle icon="checkmark" tone="success" />
+    </View>
+  ) : (
+    <Badge icon="checkmark" tone="success" label={t('network.contact')} />
+  );
+}
+
+/**
+ * A person in a network list. With `addTitle`, it ends in an add button or a contact mark.
+ * @param {{ user: import('@/api/schema').components['schemas']['NetworkUser'] }} props
+ */
+export function NetworkUserRow({ user, source = 'id', addTitle }) {
+  const { formatRelativeTime } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < LABELED_CONTROL_MIN_WIDTH;
+
+  return (
+    <UserRow
+      user={user}
+      detail={user.occurredAt && formatRelativeTime(user.occurredAt)}
+      onPress={() => openProfile(user.shortId, source)}
+      trailing={addTitle && user.isContact && <ContactMark isCompact={isCompact} />}
+      accessory={
+        addTitle &&
+        !user.isContact && (
+          // The key keeps a pending request from showing on the next user of a recycled row.
+          <AddContactButton
+            key={user.shortId}
+            user={user}
+            source={source}
+            title={addTitle}
+            isCompact={isCompact}
+          />
+        )
+      }
+    />
+  );
+}
