@@ -4,6 +4,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"octavo/server/api"
 )
 
 // NotificationPrefs holds the notification toggles of one user.
@@ -23,7 +25,7 @@ type DeviceToken struct {
 	SessionID uuid.UUID
 }
 
-// OutboxMessage is an event, push or mail that awaits delivery. Payload is JSON.
+// OutboxMessage is an event, push or mail that awaits delivery.
 type OutboxMessage struct {
 	ID           uuid.UUID
 	Channel      string
@@ -31,9 +33,19 @@ type OutboxMessage struct {
 	RecipientID  uuid.UUID
 	ActorID      *uuid.UUID
 	RecordID     *uuid.UUID
-	Payload      []byte
+	Payload      OutboxPayload `gorm:"serializer:json"`
 	AttemptCount int
 	DueAt        time.Time
+}
+
+// OutboxPayload holds the values that the Kind of a message needs. It holds no names or user text.
+type OutboxPayload struct {
+	Event api.Event `json:"event,omitzero"`
+	// AnnouncedStatus is the application status before the decision that awaits announcement.
+	AnnouncedStatus api.ApplicationStatus `json:"announcedStatus,omitzero"`
+	ViewCount       int                   `json:"viewCount,omitzero"`
+	TapCount        int                   `json:"tapCount,omitzero"`
+	EraseBy         time.Time             `json:"eraseBy,omitzero"`
 }
 
 // ContactNotification records when ContactID was last notified of being added by OwnerID.
