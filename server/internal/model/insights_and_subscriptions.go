@@ -14,12 +14,22 @@ type ProfileView struct {
 	ViewedAt  time.Time
 }
 
-// LinkTap is one tap on a link of OwnerID.
+// LinkTap is one tap on a link of OwnerID. TapNumber is the link's TapCount after this tap.
 type LinkTap struct {
-	OwnerID  uuid.UUID
-	LinkID   *uuid.UUID
-	ViewerID *uuid.UUID
-	TappedAt time.Time
+	LinkID    uuid.UUID
+	OwnerID   uuid.UUID
+	ViewerID  *uuid.UUID
+	TapNumber int
+	TapDate   time.Time
+	TappedAt  time.Time
+}
+
+// DailyCount holds the totals of one local day of OwnerID. Triggers write it.
+type DailyCount struct {
+	OwnerID   uuid.UUID
+	Date      time.Time
+	ViewCount int
+	TapCount  int
 }
 
 // StoreTransaction binds a store subscription to one user.
