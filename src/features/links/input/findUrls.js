@@ -1,0 +1,51 @@
+import { findPlatformByHost } from '../platforms';
+import { parseHttpsUrl } from './url';
+
+// Runs of characters that can belong to a URL. Whitespace, quotes, tags, table bars and the "]("
+// of Markdown end a run, and so does a comma or semicolon that another address follows.
+const TOKEN_PATTERN =
+  /(?:(?!\]\(|[,;](?:https?:|www\.|[a-z\d-]{1,63}\.[a-z]{2,24}\/))[^\s<>"“”„«»`|،、，。])+/giu;
+const URL_START_PATTERN = /https?:\/\/|[@\p{L}\p{N}][@\p{L}\p{M}\p{N}_+-]{0,63}\.[\p{L}\p{N}]/iu;
+const PUNCTUATION_PATTERN = /[.,;:!?'’*…।؟\uFE0F\p{Extended_Pictographic}]/u;
+// A bare host is distinguished from "notes.txt" or "sample.maker" by its top-level domain.
+const COMMON_TLD_PATTERN =
+  /\.(?:(?!js$|md$)[a-z]{2}|com|org|net|edu|info|biz|app|art|blog|design|dev|film|link|live|media|online|page|photo|photography|shop|site|store|studio|tech|xyz)$/;
+
+/** Cuts text at the first closing bracket that it did not open, then removes final punctuation. */
+function trimUrlEnd(text) {
+  const characters = [];
+  let bracketDepth = 0;
+  for (const character of text) {
+    if ('([{'.includes(character)) bracketDepth += 1;
+    if (')]}'.includes(character)) bracketDepth -= 1;
+    if (bracketDepth < 0) break;
+    characters.push(character);
+  }
+  while (PUNCTUATION_PATTERN.test(characters.at(-1))) characters.pop();
+  return characters.join('');
+}
+
+function isUrl(text) {
+  if (/^(?:https?:\/\/|www\.)/i.test(text)) return true;
+  const url = parseHttpsUrl(text);
+  if (!url) return false;
+  return (
+    text.includes('/') ||
+    COMMON_TLD_PATTERN.test(url.hostname) ||
+    findPlatformByHost(url.hostname) !== undefined
+  );
+}
+
+/**
+ * Finds the web addresses in prose, Markdown or a spreadsheet row.
+ * @param {string} text
+ * @returns {{ text: string, index: number }[]}
+ */
+export function findUrls(text) {
+  return [...text.matchAll(TOKEN_PATTERN)].flatMap((token) => {
+    const startIndex = token[0].search(URL_START_PATTERN);
+    if (startIndex === -1) return [];
+    const urlText = trimUrlEnd(token[0].slice(startIndex));
+    return isUrl(urlText) ? [{ text: urlText, index: token.index + startIndex }] : [];
+  });
+}
