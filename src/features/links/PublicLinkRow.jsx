@@ -1,0 +1,25 @@
+import { Icon } from '@/components';
+
+import { LinkListRow } from './LinkListRow';
+import { useOpenLink } from './useOpenLink';
+
+/** A row that opens `link`. An `accessory` replaces the glyph at its end. */
+export function PublicLinkRow({ link, accessory, ...rowProps }) {
+  const openLink = useOpenLink();
+  const glyph = link.pinned ? (
+    <Icon name="pushpin" size={19} tone="accent" />
+  ) : (
+    <Icon name="open-outline" size={19} tone="secondary" />
+  );
+
+  return (
+    <LinkListRow
+      role="link"
+      link={link}
+      onPress={() => openLink(link)}
+      trailing={!accessory && glyph}
+      accessory={accessory}
+      {...rowProps}
+    />
+  );
+}
