@@ -1,0 +1,58 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { invalidateQueries, queryKeys } from '@/api/queryKeys';
+import { useApi } from '@/hooks/useApi';
+import { useIdempotentBody } from '@/hooks/useIdempotentBody';
+import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
+
+const APPLICATION_KEYS = [queryKeys.opportunities, queryKeys.ownApplications];
+const CONTACT_KEYS = [
+  queryKeys.addedMe,
+  queryKeys.contacts,
+  queryKeys.feed,
+  queryKeys.profiles,
+  queryKeys.userSearch,
+  queryKeys.viewedMe,
+];
+
+export function useOwnApplications() {
+  return usePaginatedQuery({
+    queryKey: queryKeys.ownApplications,
+    path: '/me/applications',
+    // No event reports a closed opportunity, and the event of a decision is delayed.
+    staleTime: 0,
+  });
+}
+
+export function useCreateApplication(opportunityId) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const addClientId = useIdempotentBody();
+
+  return useMutation({
+    mutationFn: (body) =>
+      api.POST('/opportunities/{id}/applications', {
+        params: { path: { id: opportunityId } },
+        body: addClientId(body),
+      }),
+    onSuccess: (_, { addPosterAsContact }) => {
+      if (addPosterAsContact) invalidateQueries(queryClient, CONTACT_KEYS);
+    },
+    onSettled: (_, error) => {
+      const refetch = invalidateQueries(queryClient, APPLICATION_KEYS);
+      // A success stays pending until the opportunity shows it. An error is reported at once.
+      return error ? undefined : refetch;
+    },
+  });
+}
+
+export function useWithdrawApplication() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (id) =>
+      api.PATCH('/applications/{id}', { params: { path: { id } }, body: { status: 'withdrawn' } }),
+    onSuccess: () => invalidateQueries(queryClient, APPLICATION_KEYS),
+  });
+}
