@@ -15,6 +15,7 @@ import {
 import { ApplySheet } from '@/features/applications/own/ApplySheet';
 import { OwnApplicationStatus } from '@/features/applications/own/OwnApplicationStatus';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
+import { openProfile } from '@/features/network/openProfile';
 import { UnavailableState } from '@/features/workspace/UnavailableState';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
@@ -34,7 +35,7 @@ function OpportunityContent({ opportunity }) {
       {ownApplication && <OwnApplicationStatus application={ownApplication} poster={poster} />}
       <OpportunityDetails
         opportunity={opportunity}
-        onPosterPress={() => router.push(`/p/${poster.shortId}`)}
+        onPosterPress={() => openProfile(poster.shortId)}
       />
     </>
   );

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, useConfirm, useErrorToast, useToast } from '@/components';
+import { openProfile } from '@/features/network/openProfile';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { useUpdateProposal } from './proposalQueries';
@@ -51,7 +51,7 @@ export function ProposalActions({ proposal }) {
         size="large"
         icon="person"
         title={t('proposals.openProfile')}
-        onPress={() => router.push(`/p/${proposal.otherUser.shortId}`)}
+        onPress={() => openProfile(proposal.otherUser.shortId)}
       />
     );
   }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Notice, SectionHeader, Text, UserRow } from '@/components';
+import { openProfile } from '@/features/network/openProfile';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ProposalStatusBadge } from './ProposalStatusBadge';
@@ -19,7 +19,7 @@ export function ProposalDetails({ proposal }) {
       <Card padded={false}>
         <UserRow
           user={otherUser}
-          onPress={() => router.push(`/p/${otherUser.shortId}`)}
+          onPress={() => openProfile(otherUser.shortId)}
           className="p-4"
         />
       </Card>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Card, CategoryBadge, IconButton, Text, Touchable } from '@/components';
+import { openProfile } from '@/features/network/openProfile';
 
 import { ApplicationStatusBadge } from '../ApplicationStatusBadge';
 import { ShortlistActions } from '../ShortlistActions';
@@ -17,7 +17,7 @@ export function ApplicantProfileCard({ application: { applicant, status }, onMen
         <View className="flex-row items-start">
           <Touchable
             accessibilityHint={t('applications.detail.openProfile')}
-            onPress={() => router.push(`/p/${applicant.shortId}`)}
+            onPress={() => openProfile(applicant.shortId)}
             className="flex-1 flex-row items-center gap-3"
           >
             <Avatar user={applicant} size={64} shape="square" />

@@ -17,7 +17,8 @@ import { ReviewProgress, ReviewProgressSkeleton } from './ReviewProgress';
 export function ApplicantsScreen() {
   const { t } = useTranslation();
   const { opportunityId } = useLocalSearchParams();
-  const { searchText, setSearchText, searchQuery } = useSearchText();
+  const search = useSearchText();
+  const searchQuery = search.searchText || undefined;
   const [status, setStatus] = useState('submitted');
   const [sort, setSort] = useState('newest');
   const [isSearchVisible, setIsSearchVisible] = useState(false);
@@ -27,7 +28,7 @@ export function ApplicantsScreen() {
   const { listQuery, opportunity, opportunityQuery } = applicants;
 
   function toggleSearch() {
-    setSearchText('');
+    search.setText('');
     setIsSearchVisible(!isSearchVisible);
   }
 
@@ -65,8 +66,8 @@ export function ApplicantsScreen() {
           <SearchField
             autoFocus
             placeholder={t('applications.review.search')}
-            value={searchText}
-            onChangeText={setSearchText}
+            value={search.text}
+            onChangeText={search.setText}
           />
         )}
         {!isSearchVisible && opportunity && <ReviewProgress opportunity={opportunity} />}

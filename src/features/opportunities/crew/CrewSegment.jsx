@@ -13,13 +13,14 @@ import { OpportunityCard } from './OpportunityCard';
 export function CrewSegment() {
   const { t } = useTranslation();
   const postAction = usePostAction();
-  const { searchText, setSearchText, searchQuery } = useSearchText();
+  const search = useSearchText();
+  const searchQuery = search.searchText || undefined;
   const [filters, setFilters] = useState({});
   const query = useOpenOpportunities({ ...filters, q: searchQuery });
   const isFiltered = Boolean(searchQuery || filters.kind || filters.category);
 
   function clearFilters() {
-    setSearchText('');
+    search.setText('');
     setFilters({});
   }
 
@@ -54,8 +55,8 @@ export function CrewSegment() {
           </Card>
           <SearchField
             placeholder={t('opportunities.crew.search')}
-            value={searchText}
-            onChangeText={setSearchText}
+            value={search.text}
+            onChangeText={search.setText}
           />
           <CrewFilters filters={filters} onChange={setFilters} />
         </>
