@@ -60,7 +60,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              group: ['**/dev/**', '**/test/**'],
+              group: ['**/dev/**', '**/test/**', '@test/*'],
               message: 'Production code receives fakes only through registerApp(services).',
             },
           ],
@@ -70,7 +70,7 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', 'e2e/**', 'scripts/**'],
+    files: ['**/*.config.js', 'dev/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
   // Playwright fixtures receive a function named `use`, which is not React's hook.

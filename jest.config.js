@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   'react-native',
   'standard-navigation',
+  'yaml',
 ];
 
 function createProject(platform) {
@@ -20,6 +21,7 @@ function createProject(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.js',
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
       // expo-router/testing-library installs this mock, which lacks hooks that the app uses.
       '^react-native-reanimated/mock$': '<rootDir>/node_modules/react-native-reanimated',
     },

@@ -1,7 +1,1 @@
-const path = require('node:path');
-const rootConfig = require('../tailwind.config');
-
-module.exports = {
-  ...rootConfig,
-  content: [...rootConfig.content, path.join(__dirname, '*.jsx')],
-};
+module.exports = require('../tailwind.config');

@@ -1,0 +1,6 @@
+const createRootConfig = require('../app.config');
+
+module.exports = (context) => ({
+  ...createRootConfig(context),
+  platforms: ['ios', 'android', 'web'],
+});

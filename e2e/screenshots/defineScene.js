@@ -1,0 +1,95 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { createInstance } from 'i18next';
+import path from 'node:path';
+
+import { resources } from '../../test/readTranslations';
+import { expect, test } from '../support/fixtures';
+import { API_URL } from '../support/servers';
+import { OUTPUT_DIRECTORY } from './variants';
+
+const SAMPLE_SUBJECT = 'maya';
+// The operations that return a User, directly or in a Session.
+const USER_PATH_PATTERN =
+  /^\/(auth\/google|me|me\/(photo|profile|settings)|subscription\/receipts)$/;
+const BLOCKING_IMPACTS = ['serious', 'critical'];
+// Longer than the app's transitions, which run in JavaScript where Playwright cannot await them.
+const TRANSITION_DURATION_MS = 500;
+
+/** Overrides the user's language and theme in responses, so that variants can share an account. */
+async function overrideUserSettings(page, locale) {
+  await page.context().route(
+    (url) => url.origin === API_URL && USER_PATH_PATTERN.test(url.pathname),
+    async (route) => {
+      const response = await route.fetch();
+      const body = await response.json();
+      if (response.ok()) Object.assign(body.user ?? body, { locale, theme: 'system' });
+      await route.fulfill({ response, json: body });
+    },
+  );
+}
+
+function collectConsoleProblems(page) {
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('console', (message) => {
+    // Chromium itself logs each refused API request, which the error scenes cause on purpose.
+    const isRequestLog = message.location().url.startsWith(API_URL);
+    if (['error', 'warning'].includes(message.type()) && !isRequestLog) {
+      problems.push(message.text());
+    }
+  });
+  return problems;
+}
+
+async function findAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // A phone scrolls by touch or screen reader gesture, not by keyboard focus.
+    .disableRules('scrollable-region-focusable')
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html}`));
+}
+
+async function openAsUser(page, href, user) {
+  // Metro's status page gives access to the app's storage without starting the app.
+  await page.goto('/status');
+  await page.evaluate((session) => {
+    localStorage.setItem('dev.session', JSON.stringify(session));
+  }, user?.session ?? null);
+  await page.goto(href);
+}
+
+/**
+ * Defines one screenshot per variant. The run fails on a console error or warning, and on a
+ * serious accessibility violation.
+ * @param {string} name
+ * @param {(scene: object) => Promise<void>} prepareScene Brings `page` into the state to capture.
+ */
+export function defineScene(name, prepareScene) {
+  test(name, async ({ createDevice, createUser, locale, signInUser }, { project }) => {
+    const [language] = locale.split('-');
+    const t = await createInstance().init({
+      resources,
+      lng: language,
+      fallbackLng: 'en',
+      interpolation: { escapeValue: false, defaultVariables: { locale } },
+    });
+    const sampleUser = await signInUser(SAMPLE_SUBJECT);
+    const page = await createDevice(sampleUser);
+    const consoleProblems = collectConsoleProblems(page);
+    await overrideUserSettings(page, language);
+
+    const open = (href, { user = sampleUser } = {}) => openAsUser(page, href, user);
+    try {
+      await prepareScene({ createUser, language, open, page, signInUser, t, user: sampleUser });
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
+      expect.soft(await findAccessibilityViolations(page), 'axe violations').toEqual([]);
+    } finally {
+      expect.soft(consoleProblems, 'console errors and warnings').toEqual([]);
+      await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+    }
+  });
+}

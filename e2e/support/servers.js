@@ -1,0 +1,37 @@
+import path from 'node:path';
+
+const {
+  API_PORT = '8090',
+  METRO_PORT = '8091',
+  DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres',
+  E2E_DATABASE = 'octavo_e2e',
+} = process.env;
+
+// The first start compiles the server and seeds the database.
+const START_TIMEOUT_MS = 600_000;
+
+export const ROOT_DIRECTORY = path.join(__dirname, '../..');
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const APP_URL = `http://localhost:${METRO_PORT}`;
+
+// The tests use DATABASE_URL's server, but never its database.
+const databaseUrl = Object.assign(new URL(DATABASE_URL), { pathname: `/${E2E_DATABASE}` });
+
+/** Playwright's `webServer` setting. Servers that already listen on these ports are reused. */
+export const webServers = [
+  {
+    command: 'npm run dev:server',
+    url: `${API_URL}/readyz`,
+    env: { DATABASE_URL: databaseUrl.href, LISTEN_ADDRESS: `127.0.0.1:${API_PORT}` },
+  },
+  {
+    command: `npm start --workspace dev -- --port ${METRO_PORT}`,
+    url: `${APP_URL}/status`,
+    env: { EXPO_PUBLIC_API_URL: API_URL },
+  },
+].map((server) => ({
+  ...server,
+  cwd: ROOT_DIRECTORY,
+  reuseExistingServer: true,
+  timeout: START_TIMEOUT_MS,
+}));

@@ -1,0 +1,4 @@
+import { registerApp } from '@/runtime/registerApp';
+import { createServices } from '@/services/createServices';
+
+registerApp(createServices());

@@ -1,0 +1,44 @@
+import { applicationId } from 'expo-application';
+import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
+
+const GOOGLE_ENDPOINTS = {
+  authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
+  tokenEndpoint: 'https://oauth2.googleapis.com/token',
+};
+
+/** @param {string} clientId The OAuth client of this platform. */
+export function createGoogleAuth(clientId) {
+  const redirectUri = `${applicationId}:/oauthredirect`;
+
+  return {
+    /**
+     * Runs the authorization code flow with PKCE in the system browser.
+     * @returns {Promise<string | null>} Google's ID token, or null if the user cancelled.
+     */
+    async requestIdToken() {
+      const request = new AuthRequest({
+        clientId,
+        redirectUri,
+        scopes: ['openid', 'email', 'profile'],
+        prompt: Prompt.SelectAccount,
+        usePKCE: true,
+      });
+      const result = await request.promptAsync(GOOGLE_ENDPOINTS);
+      // access_denied is the Cancel button of Google's consent page.
+      if (result.type === 'error' && result.error.code !== 'access_denied') throw result.error;
+      if (result.type !== 'success') return null;
+
+      const { idToken } = await exchangeCodeAsync(
+        {
+          clientId,
+          redirectUri,
+          code: result.params.code,
+          extraParams: { code_verifier: request.codeVerifier },
+        },
+        GOOGLE_ENDPOINTS,
+      );
+      if (!idToken) throw new Error("Google's token response has no id_token");
+      return idToken;
+    },
+  };
+}
