@@ -1,0 +1,1 @@
+export { OwnApplicationsScreen as default } from '@/features/applications/own/OwnApplicationsScreen';

@@ -1,0 +1,1 @@
+export { OpportunityEditorScreen as default } from '@/features/opportunities/editor/OpportunityEditorScreen';

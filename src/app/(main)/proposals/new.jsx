@@ -1,0 +1,1 @@
+export { ProposalComposerScreen as default } from '@/features/proposals/ProposalComposerScreen';
