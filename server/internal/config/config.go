@@ -9,6 +9,9 @@ import (
 )
 
 const (
+	// A running job holds two connections.
+	minDatabasePoolSize = 2
+
 	minJWTSecretLength             = 32
 	minJWTSecretDistinctCharacters = 10
 )
@@ -70,8 +73,10 @@ func (c Config) validate() error {
 		return fmt.Errorf("JWT_SECRET must have at least %d random characters; generate it with `openssl rand -base64 48`",
 			minJWTSecretLength)
 	}
+	if c.DatabasePoolSize < minDatabasePoolSize {
+		return fmt.Errorf("DATABASE_POOL_SIZE must be at least %d, but is %d", minDatabasePoolSize, c.DatabasePoolSize)
+	}
 	for name, value := range map[string]int{
-		"DATABASE_POOL_SIZE":        c.DatabasePoolSize,
 		"REQUESTS_PER_MINUTE":       c.RateLimits.RequestsPerMinute,
 		"SIGN_INS_PER_MINUTE":       c.RateLimits.SignInsPerMinute,
 		"FAILED_LOOKUPS_PER_MINUTE": c.RateLimits.FailedLookupsPerMinute,

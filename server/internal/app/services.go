@@ -1,0 +1,42 @@
+package app
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"octavo/server/internal/auth"
+	"octavo/server/internal/bookmark"
+	"octavo/server/internal/config"
+	"octavo/server/internal/database"
+	"octavo/server/internal/httpapi"
+	"octavo/server/internal/insight"
+	"octavo/server/internal/link"
+	"octavo/server/internal/network"
+	"octavo/server/internal/notification"
+	"octavo/server/internal/photo"
+	"octavo/server/internal/place"
+	"octavo/server/internal/profile"
+	"octavo/server/internal/realtime"
+	"octavo/server/internal/subscription"
+)
+
+func buildServices(
+	settings config.Config, dependencies Dependencies, db *gorm.DB, photos *photo.Store, hub *realtime.Hub,
+) httpapi.Services {
+	clock := dependencies.Clock
+	return httpapi.Services{
+		Auth:         auth.NewService(db, clock, dependencies.IDTokenVerifier, settings.JWTSecret),
+		Profile:      profile.NewService(db, clock, photos),
+		Network:      network.NewService(db, clock),
+		Bookmark:     bookmark.NewService(db, clock),
+		Notification: notification.NewService(db),
+		Link:         link.NewService(db, clock),
+		Place:        place.NewService(db, clock),
+		Insight:      insight.NewService(db, clock),
+		Subscription: subscription.NewService(db, clock, dependencies.ReceiptVerifier),
+
+		Hub:          hub,
+		PingDatabase: func(ctx context.Context) error { return database.Ping(ctx, db) },
+	}
+}
