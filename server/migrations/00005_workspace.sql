@@ -29,7 +29,7 @@ CREATE INDEX ON opportunities (created_at, id) WHERE status = 'open';
 
 CREATE TABLE applications (
     id              uuid PRIMARY KEY,
-    -- Assigned while the opportunity row is locked, so it follows commit order per opportunity.
+    -- Assigned while the poster's row is locked, so it follows commit order per opportunity.
     sequence_number bigint GENERATED ALWAYS AS IDENTITY,
     -- Null after the poster is purged; the row stays as the applicant's placeholder.
     opportunity_id  uuid REFERENCES opportunities ON DELETE SET NULL,
@@ -44,6 +44,7 @@ CREATE TABLE applications (
     created_at      timestamptz NOT NULL,
     UNIQUE (opportunity_id, applicant_id)
 );
+CREATE INDEX ON applications (opportunity_id, sequence_number);
 CREATE INDEX ON applications (opportunity_id, status, sequence_number);
 CREATE INDEX ON applications (applicant_id, created_at, id);
 

@@ -26,7 +26,6 @@ const (
 
 // Decision is a poster's change to the status of one application.
 type Decision struct {
-	PosterID       uuid.UUID
 	OpportunityID  uuid.UUID
 	ApplicationID  uuid.UUID
 	ApplicantID    uuid.UUID
@@ -37,9 +36,9 @@ type Decision struct {
 // ScheduleDecisions announces each decision after undoWindow, in place of the application's
 // waiting one. A decision that restores the last announced status announces nothing. The caller
 // must hold the row lock of each application.
-func ScheduleDecisions(tx *gorm.DB, decisions []Decision, now time.Time) error {
+func ScheduleDecisions(tx *gorm.DB, posterID uuid.UUID, decisions []Decision, now time.Time) error {
 	for batch := range slices.Chunk(decisions, decisionBatchSize) {
-		if err := scheduleDecisionBatch(tx, batch, now); err != nil {
+		if err := scheduleDecisionBatch(tx, posterID, batch, now); err != nil {
 			return err
 		}
 	}
@@ -52,7 +51,7 @@ func CancelDecision(tx *gorm.DB, applicationID uuid.UUID) error {
 	return err
 }
 
-func scheduleDecisionBatch(tx *gorm.DB, decisions []Decision, now time.Time) error {
+func scheduleDecisionBatch(tx *gorm.DB, posterID uuid.UUID, decisions []Decision, now time.Time) error {
 	applicationIDs := make([]uuid.UUID, len(decisions))
 	for index, decision := range decisions {
 		applicationIDs[index] = decision.ApplicationID
@@ -80,7 +79,7 @@ func scheduleDecisionBatch(tx *gorm.DB, decisions []Decision, now time.Time) err
 			Channel:     channelEvent,
 			Kind:        string(event.Type),
 			RecipientID: decision.ApplicantID,
-			ActorID:     &decision.PosterID,
+			ActorID:     &posterID,
 			RecordID:    &decision.ApplicationID,
 			Payload:     model.OutboxPayload{Event: event, AnnouncedStatus: announcedStatus},
 			DueAt:       now.Add(undoWindow),

@@ -1,0 +1,44 @@
+package moderation
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"octavo/server/api"
+	"octavo/server/internal/database"
+	"octavo/server/internal/model"
+	"octavo/server/internal/shortid"
+)
+
+// CreateReport stores an open report. An unknown ID is stored without a target, so that the
+// reporter's export does not reveal whether the ID exists.
+func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, input api.ReportCreate) error {
+	shortID, err := shortid.Parse(input.TargetShortID)
+	if err != nil {
+		return err
+	}
+	if input.Note != nil && *input.Note == "" {
+		input.Note = nil
+	}
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		reported, err := lockTarget(tx, reporterID, shortID)
+		if err != nil {
+			return err
+		}
+		isRepeated, err := database.IsRepeatedCreate(tx, "reports", "reporter_id", reporterID, input.ID)
+		if err != nil || isRepeated {
+			return err
+		}
+		return database.InsertWithID(tx, &model.Report{
+			ID:         database.ResolveID(input.ID),
+			ReporterID: &reporterID,
+			TargetID:   reported.ID,
+			Reason:     input.Reason,
+			Note:       input.Note,
+			Status:     model.ReportStatusOpen,
+			CreatedAt:  s.clock.Now(),
+		})
+	})
+}
