@@ -31,7 +31,7 @@ func (s *Service) GetDeletionPreview(ctx context.Context, userID uuid.UUID) (api
 		(SELECT count(*) FROM proposals
 			JOIN users ON users.id IN (proposals.sender_id, proposals.recipient_id) AND users.id <> @userID
 			WHERE @userID IN (proposals.sender_id, proposals.recipient_id) AND @isUserVisible) AS proposal_count`,
-		map[string]any{"userID": userID, "isUserVisible": visibility.IsUserVisible("users", userID)}).Scan(&preview).Error
+		map[string]any{"userID": userID, "isUserVisible": visibility.IsUserVisible("users", userID)}).Find(&preview).Error
 	if err != nil {
 		return preview, fmt.Errorf("count records of user %s: %w", userID, err)
 	}

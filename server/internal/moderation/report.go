@@ -2,6 +2,7 @@ package moderation
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -41,4 +42,15 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, input 
 			CreatedAt:  s.clock.Now(),
 		})
 	})
+}
+
+// ListOwnReports returns the reports of reporterID, oldest first, without their target and status.
+func (s *Service) ListOwnReports(ctx context.Context, reporterID uuid.UUID) ([]api.ExportedReport, error) {
+	reports := []api.ExportedReport{}
+	err := s.db.WithContext(ctx).Table("reports").Select("reason, note, created_at").
+		Where("reporter_id = ?", reporterID).Order("created_at, id").Find(&reports).Error
+	if err != nil {
+		return nil, fmt.Errorf("list reports of user %s: %w", reporterID, err)
+	}
+	return reports, nil
 }

@@ -117,7 +117,7 @@ func (d *Dispatcher) announceDueDecisions(ctx context.Context) (bool, error) {
 			FROM message JOIN users AS actor ON actor.id = message.actor_id
 			ORDER BY message.due_at, message.id`,
 			lockDueMessages(tx, channelEvent, now, announcementBatchSize),
-			visibility.IsUserVisible("actor", gorm.Expr("message.recipient_id"))).Scan(&messages).Error
+			visibility.IsUserVisible("actor", gorm.Expr("message.recipient_id"))).Find(&messages).Error
 		if err != nil {
 			return fmt.Errorf("claim due decisions: %w", err)
 		}

@@ -61,7 +61,7 @@ func (s *Service) DeclineRemainingApplications(ctx context.Context, posterID, op
 		// waits for a concurrent withdrawal or shortlisting.
 		err := tx.Raw(`UPDATE applications SET status = 'declined' WHERE status = 'submitted' AND id IN (?)
 			RETURNING id AS application_id, opportunity_id, applicant_id, 'submitted' AS previous_status, status`,
-			countedIDs).Scan(&decisions).Error
+			countedIDs).Find(&decisions).Error
 		if err != nil {
 			return fmt.Errorf("decline applications to opportunity %s: %w", opportunityID, err)
 		}

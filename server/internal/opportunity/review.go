@@ -94,6 +94,20 @@ func (s *Service) GetApplication(ctx context.Context, posterID, applicationID uu
 	}
 }
 
+// ListReviewNotes returns every note that posterID wrote, without the applicants.
+func (s *Service) ListReviewNotes(ctx context.Context, posterID uuid.UUID) ([]api.ExportedReviewNote, error) {
+	notes := []api.ExportedReviewNote{}
+	err := s.db.WithContext(ctx).Table("applications").
+		Select("applications.id AS application_id, applications.opportunity_id, applications.review_note").
+		Joins("JOIN opportunities ON opportunities.id = applications.opportunity_id").
+		Where("opportunities.poster_id = ? AND applications.review_note <> ''", posterID).
+		Order("applications.sequence_number").Find(&notes).Error
+	if err != nil {
+		return nil, fmt.Errorf("list review notes of user %s: %w", posterID, err)
+	}
+	return notes, nil
+}
+
 // queryVisibleApplications joins the applications whose applicant posterID may see. It does not
 // check who posted the opportunity.
 func queryVisibleApplications(db *gorm.DB, posterID uuid.UUID) *gorm.DB {
