@@ -22,8 +22,6 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/test/emptyModule.js',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
-      // expo-router/testing-library installs this mock, which lacks hooks that the app uses.
-      '^react-native-reanimated/mock$': '<rootDir>/node_modules/react-native-reanimated',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

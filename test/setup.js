@@ -27,6 +27,8 @@ jest.mock('expo-localization', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// expo-router/testing-library installs this mock, which lacks hooks that the app uses.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 setUpTests();
 
