@@ -45,8 +45,10 @@ export function CountAxis({ ticks, height, plotInsets }) {
 /** Labels every day of a week, or the first, middle and last day of a longer period. */
 export function DateAxis({ points, plotWidth, startInset }) {
   const { formatDate } = useFormatters();
+  const isWeek = points.length === WEEK_DAY_COUNT;
+  const dateStyle = isWeek ? 'weekday' : 'monthDay';
 
-  if (points.length === WEEK_DAY_COUNT) {
+  if (isWeek) {
     const dayWidth = plotWidth / (WEEK_DAY_COUNT - 1);
     return (
       <View
@@ -56,7 +58,7 @@ export function DateAxis({ points, plotWidth, startInset }) {
       >
         {points.map(({ date }) => (
           <AxisLabel key={date} align="center" className="flex-1">
-            {formatDate(date, 'weekday')}
+            {formatDate(date, dateStyle)}
           </AxisLabel>
         ))}
       </View>
@@ -71,7 +73,7 @@ export function DateAxis({ points, plotWidth, startInset }) {
       style={{ width: plotWidth, marginStart: startInset }}
     >
       {labeledPoints.map(({ date }) => (
-        <AxisLabel key={date}>{formatDate(date, 'monthDay')}</AxisLabel>
+        <AxisLabel key={date}>{formatDate(date, dateStyle)}</AxisLabel>
       ))}
     </View>
   );
