@@ -5,6 +5,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"octavo/server/internal/account"
 	"octavo/server/internal/auth"
 	"octavo/server/internal/bookmark"
 	"octavo/server/internal/config"
@@ -12,11 +13,14 @@ import (
 	"octavo/server/internal/httpapi"
 	"octavo/server/internal/insight"
 	"octavo/server/internal/link"
+	"octavo/server/internal/moderation"
 	"octavo/server/internal/network"
 	"octavo/server/internal/notification"
+	"octavo/server/internal/opportunity"
 	"octavo/server/internal/photo"
 	"octavo/server/internal/place"
 	"octavo/server/internal/profile"
+	"octavo/server/internal/proposal"
 	"octavo/server/internal/realtime"
 	"octavo/server/internal/subscription"
 )
@@ -35,6 +39,10 @@ func buildServices(
 		Place:        place.NewService(db, clock),
 		Insight:      insight.NewService(db, clock),
 		Subscription: subscription.NewService(db, clock, dependencies.ReceiptVerifier),
+		Opportunity:  opportunity.NewService(db, clock),
+		Proposal:     proposal.NewService(db, clock),
+		Moderation:   moderation.NewService(db, clock),
+		Account:      account.NewService(db, clock, photos),
 
 		Hub:          hub,
 		PingDatabase: func(ctx context.Context) error { return database.Ping(ctx, db) },

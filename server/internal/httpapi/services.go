@@ -3,14 +3,18 @@ package httpapi
 import (
 	"context"
 
+	"octavo/server/internal/account"
 	"octavo/server/internal/auth"
 	"octavo/server/internal/bookmark"
 	"octavo/server/internal/insight"
 	"octavo/server/internal/link"
+	"octavo/server/internal/moderation"
 	"octavo/server/internal/network"
 	"octavo/server/internal/notification"
+	"octavo/server/internal/opportunity"
 	"octavo/server/internal/place"
 	"octavo/server/internal/profile"
+	"octavo/server/internal/proposal"
 	"octavo/server/internal/realtime"
 	"octavo/server/internal/subscription"
 )
@@ -26,6 +30,10 @@ type Services struct {
 	Place        *place.Service
 	Insight      *insight.Service
 	Subscription *subscription.Service
+	Opportunity  *opportunity.Service
+	Proposal     *proposal.Service
+	Moderation   *moderation.Service
+	Account      *account.Service
 
 	Hub          *realtime.Hub
 	PingDatabase func(ctx context.Context) error
