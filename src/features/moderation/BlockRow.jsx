@@ -9,7 +9,7 @@ export function BlockRow({ block, isPending, onUnblock }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
-  const name = block.displayName ?? formatShortId(block.shortId);
+  const name = block.displayName ?? block.shortId;
 
   async function confirmUnblock() {
     const isConfirmed = await confirm({

@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipGroup, FormTextField, Notice, Sheet, Text } from '@/components';
+import { Button, Chip, ChipGroup, ErrorNotice, FormTextField, Sheet, Text } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { useApi } from '@/hooks/useApi';
-import { useClientId } from '@/hooks/useClientId';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIdempotentBody } from '@/hooks/useIdempotentBody';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTextRules } from '@/hooks/useTextRules';
 
@@ -17,9 +16,8 @@ export function ReportSheet({ user, visible, onClose, onReported }) {
   const { t } = useTranslation();
   const api = useApi();
   const isOffline = useIsOffline();
-  const getErrorMessage = useErrorMessage();
   const getTextRules = useTextRules();
-  const [reportId, renewReportId] = useClientId();
+  const addClientId = useIdempotentBody();
   const { control, formState, handleSubmit, reset } = useForm({
     defaultValues: { reason: null, note: '' },
   });
@@ -30,7 +28,7 @@ export function ReportSheet({ user, visible, onClose, onReported }) {
   });
   const createReport = useMutation({
     mutationFn: (values) =>
-      api.POST('/reports', { body: { id: reportId, targetShortId: user.shortId, ...values } }),
+      api.POST('/reports', { body: addClientId({ targetShortId: user.shortId, ...values }) }),
     onSuccess: onClose,
   });
 
@@ -38,7 +36,6 @@ export function ReportSheet({ user, visible, onClose, onReported }) {
     if (createReport.isSuccess) onReported();
     createReport.reset();
     reset();
-    renewReportId();
   }
 
   return (
@@ -78,9 +75,7 @@ export function ReportSheet({ user, visible, onClose, onReported }) {
         maxCount={TEXT_LIMITS.note}
         multiline
       />
-      {createReport.isError && (
-        <Notice tone="danger" message={getErrorMessage(createReport.error)} />
-      )}
+      <ErrorNotice error={createReport.error} />
     </Sheet>
   );
 }

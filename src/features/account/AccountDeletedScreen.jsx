@@ -1,0 +1,48 @@
+import { isValid, parseISO } from 'date-fns';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, EmptyState, ListRow, Screen } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+
+export function AccountDeletedScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { eraseBy = '' } = useLocalSearchParams();
+  const eraseDate = parseISO(eraseBy);
+
+  if (!isValid(eraseDate)) return <Redirect href="/" />;
+
+  return (
+    <Screen
+      contentClassName="grow justify-center"
+      footer={
+        <Button size="large" title={t('common.done')} onPress={() => router.replace('/sign-in')} />
+      }
+    >
+      <EmptyState
+        plain
+        icon="checkmark"
+        title={t('account.deleted.title')}
+        message={t('account.deleted.message')}
+      />
+      <Card divided>
+        <ListRow
+          icon="eye-off"
+          title={t('account.deleted.profileTitle')}
+          subtitle={t('account.deleted.profileMessage')}
+        />
+        <ListRow
+          icon="phone-portrait"
+          title={t('account.deleted.deviceTitle')}
+          subtitle={t('account.deleted.deviceMessage')}
+        />
+        <ListRow
+          icon="trash"
+          title={t('account.deleted.eraseTitle', { date: formatDate(eraseDate, 'long') })}
+          subtitle={t('account.deleted.eraseMessage')}
+        />
+      </Card>
+    </Screen>
+  );
+}
