@@ -10,6 +10,7 @@ import (
 	"octavo/server/internal/bookmark"
 	"octavo/server/internal/config"
 	"octavo/server/internal/database"
+	"octavo/server/internal/export"
 	"octavo/server/internal/httpapi"
 	"octavo/server/internal/insight"
 	"octavo/server/internal/link"
@@ -29,7 +30,7 @@ func buildServices(
 	settings config.Config, dependencies Dependencies, db *gorm.DB, photos *photo.Store, hub *realtime.Hub,
 ) httpapi.Services {
 	clock := dependencies.Clock
-	return httpapi.Services{
+	services := httpapi.Services{
 		Auth:         auth.NewService(db, clock, dependencies.IDTokenVerifier, settings.JWTSecret),
 		Profile:      profile.NewService(db, clock, photos),
 		Network:      network.NewService(db, clock),
@@ -47,4 +48,15 @@ func buildServices(
 		Hub:          hub,
 		PingDatabase: func(ctx context.Context) error { return database.Ping(ctx, db) },
 	}
+	services.Export = export.NewService(clock, export.Sources{
+		Profile:     services.Profile,
+		Link:        services.Link,
+		Place:       services.Place,
+		Network:     services.Network,
+		Bookmark:    services.Bookmark,
+		Proposal:    services.Proposal,
+		Opportunity: services.Opportunity,
+		Moderation:  services.Moderation,
+	})
+	return services
 }

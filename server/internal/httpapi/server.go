@@ -59,6 +59,7 @@ func NewServer(settings config.Config, services Services, logger *slog.Logger, m
 
 	router.Put(photoUploadPath, h.uploadPhoto)
 	router.Get(photo.URLPrefix+":fileName", h.getPhoto)
+	router.Get("/events", h.openEventSocket)
 	RegisterHandlers(router, NewStrictHandler(h, []StrictMiddlewareFunc{validateRequests}))
 	return &Server{router: router}
 }

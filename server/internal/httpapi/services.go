@@ -6,6 +6,7 @@ import (
 	"octavo/server/internal/account"
 	"octavo/server/internal/auth"
 	"octavo/server/internal/bookmark"
+	"octavo/server/internal/export"
 	"octavo/server/internal/insight"
 	"octavo/server/internal/link"
 	"octavo/server/internal/moderation"
@@ -34,6 +35,7 @@ type Services struct {
 	Proposal     *proposal.Service
 	Moderation   *moderation.Service
 	Account      *account.Service
+	Export       *export.Service
 
 	Hub          *realtime.Hub
 	PingDatabase func(ctx context.Context) error
