@@ -19,9 +19,7 @@ export function ErrorState({ error, onRetry, ...emptyStateProps }) {
       tone="danger"
       title={t('components.errorTitle')}
       message={message}
-      action={
-        onRetry && { title: t('common.retry'), icon: 'refresh', onPress: () => onRetry() }
-      }
+      action={onRetry && { title: t('common.retry'), icon: 'refresh', onPress: () => onRetry() }}
       {...emptyStateProps}
     />
   );

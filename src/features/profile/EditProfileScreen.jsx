@@ -13,11 +13,11 @@ export function EditProfileScreen() {
   const { photoUrl, displayName, category, bio } = useCurrentUser();
   const goBack = useGoBack();
   const showToast = useToast();
-  const saveProfile = useSaveProfile();
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
     defaultValues: { photoUrl, displayName, category, bio },
   });
+  const saveProfile = useSaveProfile({ isPhotoChanged: formState.dirtyFields.photoUrl });
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
   function finishEditing() {

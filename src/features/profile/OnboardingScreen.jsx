@@ -14,11 +14,11 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const { displayName, photoUrl } = useCurrentUser();
   const signOut = useSignOut();
-  const saveProfile = useSaveProfile();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
     defaultValues: { photoUrl, displayName, category: null, bio: '' },
   });
+  const saveProfile = useSaveProfile({ isPhotoChanged: formState.dirtyFields.photoUrl });
 
   return (
     <FormScreen

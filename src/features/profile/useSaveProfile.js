@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import { queryKeys } from '@/api/queryKeys';
 import { useApi } from '@/hooks/useApi';
@@ -7,13 +6,12 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useServices } from '@/hooks/useServices';
 import { normalizeText } from '@/utils/text';
 
-/** A mutation that saves the values of the profile form. */
-export function useSaveProfile() {
+/** A mutation that saves the values of the profile form, with the photo if `isPhotoChanged`. */
+export function useSaveProfile({ isPhotoChanged }) {
   const api = useApi();
   const queryClient = useQueryClient();
   const { createUploadFile } = useServices();
-  // The form's `photoUrl` that the server has, so that a retry does not upload it again.
-  const savedPhotoUrlRef = useRef(useCurrentUser().photoUrl);
+  const isOnboarded = useCurrentUser().shortId !== null;
 
   async function cacheUser(user) {
     // A refetch that started before the write would overwrite `user` with older values.
@@ -30,14 +28,13 @@ export function useSaveProfile() {
 
   return useMutation({
     async mutationFn({ photoUrl, displayName, category, bio }) {
-      // The photo goes first, because the first profile save ends Onboarding.
-      if (photoUrl !== savedPhotoUrlRef.current) {
-        await cacheUser(await savePhoto(photoUrl));
-        savedPhotoUrlRef.current = photoUrl;
-      }
-      return api.PUT('/me/profile', {
+      const user = await api.PUT('/me/profile', {
         body: { displayName: normalizeText(displayName), category, bio: normalizeText(bio) },
       });
+      if (!isPhotoChanged) return user;
+      // Caching the first shortId ends Onboarding, which must stay open if the upload fails.
+      if (isOnboarded) await cacheUser(user);
+      return savePhoto(photoUrl);
     },
     onSuccess: cacheUser,
   });
