@@ -1,6 +1,7 @@
 import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { createRuntime } from '@/runtime/createRuntime';
@@ -28,20 +29,31 @@ async function applyChange(change) {
   await advanceTime(0);
 }
 
-async function startApp(href, { services, routes = {}, isOffline = false }) {
+/** Returns the modules of src/app by route name. Each one loads when its route first opens. */
+function createRouteModules(extraRoutes) {
+  const routeModules = { ...extraRoutes };
+  for (const fileName of readdirSync(APP_DIRECTORY, { recursive: true })) {
+    const routeName = fileName.match(/^(.+)\.jsx?$/)?.[1];
+    if (!routeName || routeName in routeModules) continue;
+    Object.defineProperty(routeModules, routeName, {
+      enumerable: true,
+      get: () => require(path.join(APP_DIRECTORY, fileName)),
+    });
+  }
+  return routeModules;
+}
+
+async function startApp(href, { services, routes, isOffline = false }) {
   jest.useFakeTimers({ now: Date.now() });
   onlineManager.setOnline(!isOffline);
   focusManager.setFocused(true);
 
   const runtime = createRuntime(services);
   await runtime.sessionStore.getState().restoreSession();
-  renderRouter(
-    { appDir: APP_DIRECTORY, overrides: routes },
-    {
-      initialUrl: href,
-      wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
-    },
-  );
+  renderRouter(createRouteModules(routes), {
+    initialUrl: href,
+    wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
+  });
   // The fonts, the current user and the screen's queries load one after another.
   for (let step = 0; step < 3; step += 1) await advanceTime(1);
   return runtime;
