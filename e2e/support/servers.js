@@ -15,14 +15,23 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://localhost:${METRO_PORT}`;
 
 // The tests use DATABASE_URL's server, but never its database.
-const databaseUrl = Object.assign(new URL(DATABASE_URL), { pathname: `/${E2E_DATABASE}` });
+const databaseUrl = new URL(DATABASE_URL);
+databaseUrl.pathname = E2E_DATABASE;
+export const E2E_DATABASE_URL = databaseUrl.href;
 
 /** Playwright's `webServer` setting. Servers that already listen on these ports are reused. */
 export const webServers = [
   {
     command: 'npm run dev:server',
     url: `${API_URL}/readyz`,
-    env: { DATABASE_URL: databaseUrl.href, LISTEN_ADDRESS: `127.0.0.1:${API_PORT}` },
+    env: {
+      DATABASE_POOL_SIZE: '4',
+      DATABASE_URL: E2E_DATABASE_URL,
+      LISTEN_ADDRESS: `127.0.0.1:${API_PORT}`,
+      LOG_LEVEL: 'error',
+      // The screenshot scenes share one sample account.
+      REQUESTS_PER_MINUTE: '100000',
+    },
   },
   {
     command: `npm start --workspace dev -- --port ${METRO_PORT}`,
