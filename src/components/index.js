@@ -18,6 +18,7 @@ export { Touchable } from './controls/Touchable';
 export { FieldError, FieldLabel } from './forms/FieldText';
 export { FormTextField } from './forms/FormTextField';
 export { SearchField } from './forms/SearchField';
+export { SubmitFooter } from './forms/SubmitFooter';
 export { TextField } from './forms/TextField';
 
 export { Avatar, AvatarStack } from './identity/Avatar';

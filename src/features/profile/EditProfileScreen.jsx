@@ -1,11 +1,17 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, ScreenHeader, useDiscardGuard, useGoBack, useToast } from '@/components';
+import {
+  FormScreen,
+  ScreenHeader,
+  SubmitFooter,
+  useDiscardGuard,
+  useGoBack,
+  useToast,
+} from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { ProfileFields } from './ProfileFields';
-import { SubmitFooter } from './SubmitFooter';
 import { useSaveProfile } from './useSaveProfile';
 
 export function EditProfileScreen() {

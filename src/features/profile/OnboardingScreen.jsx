@@ -2,12 +2,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FormScreen, Text } from '@/components';
+import { Button, FormScreen, SubmitFooter, Text } from '@/components';
 import { useSignOut } from '@/features/auth/useSignOut';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { ProfileFields } from './ProfileFields';
-import { SubmitFooter } from './SubmitFooter';
 import { useSaveProfile } from './useSaveProfile';
 
 export function OnboardingScreen() {
