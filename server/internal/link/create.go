@@ -114,7 +114,7 @@ func assignPositions(tx *gorm.DB, ownerID uuid.UUID, links []model.Link) error {
 		WHERE link_groups.owner_id = ? GROUP BY link_groups.id
 		UNION ALL
 		SELECT NULL, coalesce(max(position) + 1, 0) FROM links WHERE owner_id = ? AND group_id IS NULL`,
-		ownerID, ownerID).Scan(&groups).Error
+		ownerID, ownerID).Find(&groups).Error
 	if err != nil {
 		return fmt.Errorf("read last link positions of user %s: %w", ownerID, err)
 	}

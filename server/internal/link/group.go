@@ -24,7 +24,7 @@ func (s *Service) CreateGroup(ctx context.Context, ownerID uuid.UUID, input api.
 		if err != nil || isRepeated {
 			return err
 		}
-		err = tx.Table("link_groups").Select("coalesce(max(position) + 1, 0)").Where("owner_id = ?", ownerID).Scan(&group.Position).Error
+		err = tx.Table("link_groups").Select("coalesce(max(position) + 1, 0)").Where("owner_id = ?", ownerID).Find(&group.Position).Error
 		if err != nil {
 			return fmt.Errorf("read last link group position of user %s: %w", ownerID, err)
 		}

@@ -81,7 +81,7 @@ func findLinkOwners(db *gorm.DB, requests []*tapRequest) ([]linkOwner, error) {
 		JOIN users ON users.id = links.owner_id
 		WHERE (users.id = taps.viewer_id OR ?)`,
 		database.NewArray(linkIDs), database.NewArray(viewerIDs),
-		visibility.IsLinkVisible("links", "users", gorm.Expr("taps.viewer_id"))).Scan(&owners).Error
+		visibility.IsLinkVisible("links", "users", gorm.Expr("taps.viewer_id"))).Find(&owners).Error
 	return owners, err
 }
 

@@ -45,7 +45,7 @@ func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
 func (s *Service) SearchPlaces(ctx context.Context, userID uuid.UUID, query string) (api.PlaceSearchResults, error) {
 	results := api.PlaceSearchResults{Items: []api.PlaceSearchResult{}}
 	var locale string
-	if err := s.db.WithContext(ctx).Table("users").Select("locale").Where("id = ?", userID).Scan(&locale).Error; err != nil {
+	if err := s.db.WithContext(ctx).Table("users").Select("locale").Where("id = ?", userID).Take(&locale).Error; err != nil {
 		return results, fmt.Errorf("read locale of user %s: %w", userID, err)
 	}
 	for _, location := range gazetteer.SearchLocations(query, locale) {
