@@ -6,9 +6,9 @@ CREATE TABLE profile_views (
     -- The date of viewed_at in the profile owner's time zone.
     view_date  date NOT NULL,
     viewed_at  timestamptz NOT NULL,
-    UNIQUE (profile_id, view_date, viewer_id)
+    UNIQUE (viewer_id, profile_id, view_date)
 );
-CREATE INDEX ON profile_views (viewer_id);
+CREATE INDEX ON profile_views (profile_id, viewed_at);
 
 CREATE TABLE link_taps (
     link_id    uuid NOT NULL REFERENCES links ON DELETE CASCADE,

@@ -24,7 +24,9 @@ func (s *Service) DeleteExpiredEvents(ctx context.Context) error {
 			WITH expired_days AS (
 				SELECT owner_id, date FROM daily_counts WHERE date < ? ORDER BY date LIMIT ?
 			), deleted_views AS (
-				DELETE FROM profile_views WHERE (profile_id, view_date) IN (SELECT owner_id, date FROM expired_days)
+				-- The condition on viewed_at holds in every time zone, and bounds the index scan.
+				DELETE FROM profile_views USING expired_days
+				WHERE profile_id = owner_id AND view_date = date AND viewed_at < date + 3
 			), deleted_taps AS (
 				DELETE FROM link_taps
 				WHERE (link_id, tap_date) IN (SELECT links.id, date FROM expired_days JOIN links USING (owner_id))

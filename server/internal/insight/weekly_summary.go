@@ -82,7 +82,7 @@ func queueBatch(tx *gorm.DB, dueAt, now time.Time) (int64, error) {
 		SELECT user_id, coalesce(sum(view_count), 0) AS view_count, coalesce(sum(tap_count), 0) AS tap_count
 		FROM marked LEFT JOIN daily_counts ON owner_id = user_id AND date >= ? AND date < ?
 		GROUP BY user_id`,
-		dueAt.Add(summaryCooldown), dueUserIDs, monday.AddDate(0, 0, -7), monday).Scan(&summaries).Error
+		dueAt.Add(summaryCooldown), dueUserIDs, monday.AddDate(0, 0, -7), monday).Find(&summaries).Error
 	if err != nil {
 		return 0, err
 	}

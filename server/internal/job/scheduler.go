@@ -19,11 +19,12 @@ type Task func(ctx context.Context) error
 
 // Tasks holds the task of every job.
 type Tasks struct {
-	QueueWeeklySummaries  Task
-	ExpireSubscriptions   Task
-	PurgeAccounts         Task
-	DeleteExpiredSessions Task
-	DeleteExpiredEvents   Task
+	QueueWeeklySummaries              Task
+	ExpireSubscriptions               Task
+	PurgeAccounts                     Task
+	DeleteExpiredSessions             Task
+	DeleteExpiredEvents               Task
+	DeleteExpiredContactNotifications Task
 }
 
 // Scheduler runs the jobs. Every server has one.
@@ -64,6 +65,7 @@ func (s *Scheduler) buildCron(ctx context.Context) (*cron.Cron, error) {
 		{"expire_subscriptions", "5 * * * *", s.tasks.ExpireSubscriptions},
 		{"purge_accounts", "20 * * * *", s.tasks.PurgeAccounts},
 		{"delete_expired_sessions", "35 * * * *", s.tasks.DeleteExpiredSessions},
+		{"delete_expired_contact_notifications", "40 * * * *", s.tasks.DeleteExpiredContactNotifications},
 		{"delete_expired_events", "50 * * * *", s.tasks.DeleteExpiredEvents},
 	} {
 		_, err := scheduler.AddFunc(job.schedule, func() {
@@ -85,7 +87,7 @@ func (s *Scheduler) runExclusively(ctx context.Context, name string, task Task) 
 	defer cancel()
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var isLockAcquired bool
-		err := tx.Raw("SELECT pg_try_advisory_xact_lock(hashtext('jobs'), hashtext(?))", name).Scan(&isLockAcquired).Error
+		err := tx.Raw("SELECT pg_try_advisory_xact_lock(hashtext('jobs'), hashtext(?))", name).Find(&isLockAcquired).Error
 		if err != nil || !isLockAcquired {
 			return err
 		}
