@@ -1,0 +1,94 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"strconv"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"octavo/server/api"
+	"octavo/server/internal/testserver"
+)
+
+func allowTwoFailedLookups(setup *testserver.Setup) { setup.RateLimits.FailedLookupsPerMinute = 2 }
+
+func allowOneRequest(setup *testserver.Setup) { setup.RateLimits.RequestsPerMinute = 1 }
+
+func TestRequestPastRateLimitReturns429WithRetryAfter(t *testing.T) {
+	user := testserver.New(t, allowOneRequest).CreateUser("Maya")
+	user.Get("/me").RequireStatus(http.StatusOK)
+
+	response := user.Get("/me").RequireStatus(http.StatusTooManyRequests)
+
+	response.RequireError(api.ErrorCodeRateLimited)
+	assert.NotEmpty(t, response.Header.Get("Retry-After"))
+}
+
+func TestRateLimitIsPerAccount(t *testing.T) {
+	server := testserver.New(t, allowOneRequest)
+	server.CreateUser("Maya").Get("/me").RequireStatus(http.StatusOK)
+
+	server.CreateUser("Jonas").Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestFailedLookupsThrottleEveryRouteThatRevealsAnID(t *testing.T) {
+	server := testserver.New(t, allowTwoFailedLookups)
+	user, target := server.CreateUser("Jonas"), server.CreateUser("Maya")
+	user.Get("/p/ZZZZZZZZ").RequireError(api.ErrorCodeProfileUnavailable)
+	user.Put("/contacts/YYYYYYYY", api.ContactCreate{Source: api.ContactSourceID}).RequireError(api.ErrorCodeProfileUnavailable)
+
+	user.Get("/p/" + target.ShortID).RequireError(api.ErrorCodeRateLimited)
+	user.Put("/contacts/"+target.ShortID, api.ContactCreate{Source: api.ContactSourceID}).RequireError(api.ErrorCodeRateLimited)
+	user.Post("/proposals", api.ProposalCreate{RecipientShortID: target.ShortID, Title: "Title", Body: "Body"}).
+		RequireError(api.ErrorCodeRateLimited)
+}
+
+func TestSuccessfulLookupsAreNotThrottled(t *testing.T) {
+	server := testserver.New(t, allowTwoFailedLookups)
+	user, target := server.CreateUser("Jonas"), server.CreateUser("Maya")
+
+	for range 5 {
+		user.Get("/p/" + target.ShortID).RequireStatus(http.StatusOK)
+	}
+}
+
+func TestBlocksAreThrottled(t *testing.T) {
+	user := testserver.New(t, allowTwoFailedLookups).CreateUser("Jonas")
+	user.Put("/blocks/XXXXXXXX", nil).RequireStatus(http.StatusNoContent)
+	user.Put("/blocks/YYYYYYYY", nil).RequireStatus(http.StatusNoContent)
+
+	user.Put("/blocks/ZZZZZZZZ", nil).RequireError(api.ErrorCodeRateLimited)
+}
+
+func Test500UsersCanSignInFromOneAddress(t *testing.T) {
+	server := testserver.New(t)
+
+	for index := range 500 {
+		server.SignIn("attendee-" + strconv.Itoa(index))
+	}
+
+	assert.Equal(t, 500, server.CountRows("sessions"))
+}
+
+func TestSignInsAreLimitedPerAddress(t *testing.T) {
+	server := testserver.New(t, func(setup *testserver.Setup) { setup.RateLimits.SignInsPerMinute = 1 })
+	server.SignIn("maya")
+
+	server.NewClient("").Post("/auth/google", api.GoogleSignIn{IDToken: "dev:jonas"}).RequireError(api.ErrorCodeRateLimited)
+}
+
+func TestJSONBodyOver1MBReturns413(t *testing.T) {
+	user := testserver.New(t).CreateUser("Maya")
+
+	user.Put("/me/profile", api.ProfileUpdate{DisplayName: strings.Repeat("a", 1<<20)}).
+		RequireStatus(http.StatusRequestEntityTooLarge).RequireError(api.ErrorCodePayloadTooLarge)
+}
+
+func TestFormBodyIsRejected(t *testing.T) {
+	user := testserver.New(t).CreateUser("Maya")
+
+	user.SendBytes(http.MethodPatch, "/me/settings", "application/x-www-form-urlencoded", []byte("Discoverable=true")).
+		RequireError(api.ErrorCodeInvalidRequest)
+}

@@ -1,0 +1,79 @@
+package network_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"octavo/server/api"
+	"octavo/server/internal/model"
+	"octavo/server/internal/testserver"
+)
+
+func startWithContact(t *testing.T) (server *testserver.Server, viewer, contact testserver.User) {
+	server = testserver.New(t)
+	viewer, contact = server.CreateUser("Jonas"), server.CreateUser("Maya")
+	addContact(viewer, contact)
+	return server, viewer, contact
+}
+
+func listFeed(viewer testserver.User) []api.FeedItem {
+	return testserver.ListAll[api.FeedItem](viewer, "/network/feed?limit=2")
+}
+
+func TestFeedListsPublicLinkWithItsOwner(t *testing.T) {
+	server, viewer, contact := startWithContact(t)
+	group := model.LinkGroup{ID: uuid.New(), OwnerID: contact.ID, Name: "Work"}
+	server.Insert(&group)
+	link := server.InsertLink(contact, true, func(link *model.Link) { link.GroupID = &group.ID })
+
+	assert.Equal(t, []api.FeedItem{{
+		Owner:       api.UserSummary{ShortID: contact.ShortID, DisplayName: "Maya", Category: api.CategoryOther},
+		Link:        api.PublicLink{ID: link.ID, Platform: "website", URL: "https://example.com/0", GroupName: new("Work")},
+		PublishedAt: testserver.StartTime,
+	}}, listFeed(viewer))
+}
+
+func TestFeedIsOrderedByPublicationTime(t *testing.T) {
+	server, viewer, contact := startWithContact(t)
+	insertLink := func(age time.Duration) uuid.UUID {
+		return server.InsertLink(contact, true, func(link *model.Link) { link.PublishedAt = new(testserver.StartTime.Add(-age)) }).ID
+	}
+	middleID, newestID, oldestID := insertLink(time.Hour), insertLink(time.Minute), insertLink(24*time.Hour)
+
+	var actualIDs []uuid.UUID
+	for _, item := range listFeed(viewer) {
+		actualIDs = append(actualIDs, item.Link.ID)
+	}
+
+	assert.Equal(t, []uuid.UUID{newestID, middleID, oldestID}, actualIDs)
+}
+
+func TestFeedOmitsLinkThatTurnedPrivate(t *testing.T) {
+	server, viewer, contact := startWithContact(t)
+	server.InsertLink(contact, false, func(link *model.Link) { link.PublishedAt = &testserver.StartTime })
+
+	assert.Empty(t, listFeed(viewer))
+}
+
+func TestFeedOmitsUserWhoOnlyAddedTheViewer(t *testing.T) {
+	server, follower, viewer := startWithContact(t)
+	server.InsertLink(follower, true)
+
+	assert.Empty(t, listFeed(viewer))
+}
+
+func TestFeedOmitsHiddenContact(t *testing.T) {
+	for name, hideTarget := range testserver.HidingCauses {
+		t.Run(name, func(t *testing.T) {
+			server, viewer, contact := startWithContact(t)
+			server.InsertLink(contact, true)
+
+			hideTarget(server, viewer, contact)
+
+			assert.Empty(t, listFeed(viewer))
+		})
+	}
+}
