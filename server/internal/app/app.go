@@ -7,8 +7,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
-	"sync"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"octavo/server/internal/auth"
@@ -16,6 +16,7 @@ import (
 	"octavo/server/internal/config"
 	"octavo/server/internal/database"
 	"octavo/server/internal/httpapi"
+	"octavo/server/internal/job"
 	"octavo/server/internal/notification"
 	"octavo/server/internal/photo"
 	"octavo/server/internal/realtime"
@@ -41,6 +42,7 @@ type App struct {
 	HTTPServer *httpapi.Server
 	Dispatcher *notification.Dispatcher
 
+	scheduler     *job.Scheduler
 	listenAddress string
 	logger        *slog.Logger
 }
@@ -72,6 +74,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Services:      services,
 		HTTPServer:    httpapi.NewServer(settings, services, logger, dependencies.Middleware),
 		Dispatcher:    notification.NewDispatcher(db, dependencies.Clock, dependencies.Pusher, dependencies.Mailer, logger),
+		scheduler:     job.NewScheduler(db, logger, buildTasks(services)),
 		listenAddress: settings.ListenAddress,
 		logger:        logger,
 	}, nil
@@ -83,14 +86,16 @@ func (a *App) Run(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("open LISTEN_ADDRESS: %w", err)
 	}
-	var workers sync.WaitGroup
-	defer workers.Wait()
-	ctx, cancel := context.WithCancel(ctx)
-	defer cancel()
-	workers.Go(func() { a.Dispatcher.Run(ctx) })
-
 	a.logger.Info("listening", "address", listener.Addr().String())
-	return a.HTTPServer.Serve(ctx, listener)
+
+	workers, ctx := errgroup.WithContext(ctx)
+	workers.Go(func() error { return a.HTTPServer.Serve(ctx, listener) })
+	workers.Go(func() error { return a.scheduler.Run(ctx) })
+	workers.Go(func() error {
+		a.Dispatcher.Run(ctx)
+		return nil
+	})
+	return workers.Wait()
 }
 
 // Close closes the sockets and the database connections.

@@ -13,6 +13,7 @@ import (
 	"octavo/server/internal/export"
 	"octavo/server/internal/httpapi"
 	"octavo/server/internal/insight"
+	"octavo/server/internal/job"
 	"octavo/server/internal/link"
 	"octavo/server/internal/moderation"
 	"octavo/server/internal/network"
@@ -59,4 +60,14 @@ func buildServices(
 		Moderation:  services.Moderation,
 	})
 	return services
+}
+
+func buildTasks(services httpapi.Services) job.Tasks {
+	return job.Tasks{
+		QueueWeeklySummaries:  services.Insight.QueueWeeklySummaries,
+		ExpireSubscriptions:   services.Subscription.ExpireSubscriptions,
+		PurgeAccounts:         services.Account.PurgeAccounts,
+		DeleteExpiredSessions: services.Auth.DeleteExpiredSessions,
+		DeleteExpiredEvents:   services.Insight.DeleteExpiredEvents,
+	}
 }

@@ -17,6 +17,7 @@ import (
 
 	"octavo/server/dev/devdatabase"
 	"octavo/server/dev/fake"
+	"octavo/server/dev/seed"
 	"octavo/server/internal/app"
 	"octavo/server/internal/clock"
 	"octavo/server/internal/config"
@@ -56,6 +57,9 @@ func runServer() error {
 	})
 	if err != nil {
 		return err
+	}
+	if err := seed.InsertSampleData(ctx, server.DB, server.Photos, clock.System{}.Now()); err != nil {
+		return errors.Join(err, server.Close())
 	}
 	return errors.Join(server.Run(ctx), server.Close())
 }
