@@ -68,13 +68,14 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	}
 
 	services := buildServices(settings, dependencies, db, photos, hub)
+	dispatcher := notification.NewDispatcher(db, dependencies.Clock, dependencies.Pusher, dependencies.Mailer, logger)
 	return &App{
 		DB:            db,
 		Photos:        photos,
 		Services:      services,
 		HTTPServer:    httpapi.NewServer(settings, services, logger, dependencies.Middleware),
-		Dispatcher:    notification.NewDispatcher(db, dependencies.Clock, dependencies.Pusher, dependencies.Mailer, logger),
-		scheduler:     job.NewScheduler(db, logger, buildTasks(services)),
+		Dispatcher:    dispatcher,
+		scheduler:     job.NewScheduler(db, logger, buildTasks(services, dispatcher)),
 		listenAddress: settings.ListenAddress,
 		logger:        logger,
 	}, nil

@@ -62,12 +62,13 @@ func buildServices(
 	return services
 }
 
-func buildTasks(services httpapi.Services) job.Tasks {
+func buildTasks(services httpapi.Services, dispatcher *notification.Dispatcher) job.Tasks {
 	return job.Tasks{
-		QueueWeeklySummaries:  services.Insight.QueueWeeklySummaries,
-		ExpireSubscriptions:   services.Subscription.ExpireSubscriptions,
-		PurgeAccounts:         services.Account.PurgeAccounts,
-		DeleteExpiredSessions: services.Auth.DeleteExpiredSessions,
-		DeleteExpiredEvents:   services.Insight.DeleteExpiredEvents,
+		QueueWeeklySummaries:              services.Insight.QueueWeeklySummaries,
+		ExpireSubscriptions:               services.Subscription.ExpireSubscriptions,
+		PurgeAccounts:                     services.Account.PurgeAccounts,
+		DeleteExpiredSessions:             services.Auth.DeleteExpiredSessions,
+		DeleteExpiredEvents:               services.Insight.DeleteExpiredEvents,
+		DeleteExpiredContactNotifications: dispatcher.DeleteExpiredContactNotifications,
 	}
 }

@@ -43,6 +43,5 @@ type Services struct {
 
 // handler implements StrictServerInterface, in one file per feature.
 type handler struct {
-	StrictServerInterface
 	Services
 }
