@@ -1,0 +1,44 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderWithProviders } from '@test/renderApp';
+
+import { SearchField } from './SearchField';
+import { TextField } from './TextField';
+
+function ControlledField({ Field, ...fieldProps }) {
+  const [value, setValue] = useState('');
+  return <Field value={value} onChangeText={setValue} {...fieldProps} />;
+}
+
+test('TextField keeps input past maxCount and shows the excess', async () => {
+  await renderWithProviders(<ControlledField Field={TextField} label="Bio" maxCount={3} />);
+
+  await userEvent.paste(screen.getByLabelText('Bio'), 'Hi 🎬!');
+
+  expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Hi 🎬!');
+  expect(screen.getByText('5 / 3')).toBeOnTheScreen();
+});
+
+test('TextField shows the error instead of the hint', async () => {
+  await renderWithProviders(<TextField label="Name" hint="Public" error="Enter a name." />);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
+  expect(screen.queryByText('Public')).not.toBeOnTheScreen();
+});
+
+test('TextField announces its error', async () => {
+  await renderWithProviders(<TextField label="Name" error="Enter a name." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
+});
+
+test('Clear empties a SearchField', async () => {
+  await renderWithProviders(<ControlledField Field={SearchField} placeholder="Search" />);
+  await userEvent.type(screen.getByRole('searchbox', { name: 'Search' }), 'em');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clear' }));
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
