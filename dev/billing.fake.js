@@ -4,6 +4,19 @@ import { createClientId } from '@/utils/createClientId';
 
 // A store keeps a purchase across launches, which Restore and receipt recovery depend on.
 const RECEIPT_STORAGE_KEY = 'dev.billing.receipt';
+// The offer loads before any dialog could open, so a stored key of OFFER_RESPONSES selects it.
+const OFFER_RESPONSE_STORAGE_KEY = 'dev.billing.offerResponse';
+const OFFER_RESPONSES = {
+  succeed: async () => ({ priceText: '$4.99' }),
+  unavailable: async () => null,
+  fail: () => Promise.reject(new Error('getOffer: response is "fail"')),
+  stall: () => new Promise(() => {}),
+};
+
+async function getOffer() {
+  const response = await AsyncStorage.getItem(OFFER_RESPONSE_STORAGE_KEY);
+  return OFFER_RESPONSES[response ?? 'succeed']();
+}
 
 async function readPurchase() {
   const receipt = await AsyncStorage.getItem(RECEIPT_STORAGE_KEY);
@@ -25,7 +38,7 @@ export function createFakeBilling({ selectOutcome = async () => 'succeed' } = {}
   }
 
   return {
-    getOffer: async () => ({ priceText: '$4.99' }),
+    getOffer,
     purchaseSubscription,
     restorePurchases: readPurchase,
     getStatus: readPurchase,
