@@ -54,7 +54,7 @@ func (p Portrait) EncodeJPEG() ([]byte, error) {
 	p.drawBackHair(c, hair)
 	drawBody(c, skin, newColor(background.shirt))
 	if p.HasBeard {
-		c.fillPolygon(hair, slices.Concat(buildArc(50, 47, 17.2, 22, 0, 180), buildArc(50, 47, 15.5, 7.5, 180, 0)))
+		c.fillPolygon(hair, slices.Concat(buildArc(50, 43.5, 17.6, 25.5, 0, 180), buildArc(50, 43.5, 15.8, 11, 180, 0)))
 	}
 	drawFace(c, skin, hair)
 	p.drawFrontHair(c, hair)
