@@ -72,23 +72,25 @@ func (s *Service) GetInsights(ctx context.Context, ownerID uuid.UUID, params api
 
 // listDailyCounts returns dayCount entries from startDate, with zeros for days without events.
 func listDailyCounts(db *gorm.DB, ownerID uuid.UUID, startDate time.Time, dayCount int) ([]api.DailyCount, error) {
+	previousStartDate := startDate.AddDate(0, 0, -dayCount)
 	var rows []model.DailyCount
-	err := db.Select("date, view_count, tap_count").
-		Where("owner_id = ? AND date >= ?", ownerID, startDate.AddDate(0, 0, -dayCount)).Find(&rows).Error
+	err := db.Select("date, view_count, tap_count").Where("owner_id = ? AND date >= ?", ownerID, previousStartDate).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list daily counts of user %s: %w", ownerID, err)
 	}
-	rowsByUnixTime := make(map[int64]model.DailyCount, len(rows))
+	days := make([]model.DailyCount, 2*dayCount)
 	for _, row := range rows {
-		rowsByUnixTime[row.Date.Unix()] = row
+		// After the owner travels west, a row can be dated tomorrow. It counts as today until then.
+		day := &days[min(int(row.Date.Sub(previousStartDate).Hours())/24, len(days)-1)]
+		day.ViewCount += row.ViewCount
+		day.TapCount += row.TapCount
 	}
 
 	dailyCounts := make([]api.DailyCount, dayCount)
 	for index := range dailyCounts {
-		date := startDate.AddDate(0, 0, index)
-		current, previous := rowsByUnixTime[date.Unix()], rowsByUnixTime[date.AddDate(0, 0, -dayCount).Unix()]
+		previous, current := days[index], days[dayCount+index]
 		dailyCounts[index] = api.DailyCount{
-			Date:              types.Date{Time: date},
+			Date:              types.Date{Time: startDate.AddDate(0, 0, index)},
 			ViewCount:         current.ViewCount,
 			TapCount:          current.TapCount,
 			PreviousViewCount: previous.ViewCount,
