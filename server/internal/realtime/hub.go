@@ -11,9 +11,9 @@ import (
 )
 
 const (
-	// MaxSocketsPerUser bounds the memory that one account can hold on one server. A further
+	// maxSocketsPerUser bounds the memory that one account can hold on one server. A further
 	// socket replaces the oldest.
-	MaxSocketsPerUser = 32
+	maxSocketsPerUser = 32
 
 	socketQueueSize = 256
 )
@@ -51,7 +51,7 @@ func (h *Hub) addSocket(added *socket) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	sockets := h.socketsByUserID[added.userID]
-	if len(sockets) == MaxSocketsPerUser {
+	if len(sockets) == maxSocketsPerUser {
 		sockets[0].requestClose()
 		sockets = sockets[1:]
 	}
