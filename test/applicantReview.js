@@ -25,9 +25,15 @@ export function getApplicationUpdates(api, fieldName) {
     .filter((body) => fieldName in body);
 }
 
-/** Returns the names on the rendered cards of the New tab. */
+// FlashList recycles its cells, so their order in the tree is not their order on the screen.
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
+/** Returns the names on the rendered cards of the New tab, from top to bottom. */
 export function getNewApplicantNames() {
   return screen
     .queryAllByLabelText(/^Shortlist /)
+    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
     .map((button) => button.props.accessibilityLabel.replace('Shortlist ', ''));
 }

@@ -17,11 +17,7 @@ export function ProposalDetails({ proposal }) {
     <>
       <SectionHeader variant="label" title={t(`proposals.otherUser.${direction}`)} />
       <Card padded={false}>
-        <UserRow
-          user={otherUser}
-          onPress={() => openProfile(otherUser.shortId)}
-          className="p-4"
-        />
+        <UserRow user={otherUser} onPress={() => openProfile(otherUser.shortId)} className="p-4" />
       </Card>
       <Card className="gap-3">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
