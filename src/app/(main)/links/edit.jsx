@@ -1,0 +1,1 @@
+export { LinkEditorScreen as default } from '@/features/links/editor/LinkEditorScreen';

@@ -1,0 +1,1 @@
+export { LinkLibraryScreen as default } from '@/features/links/library/LinkLibraryScreen';

@@ -1,0 +1,1 @@
+export { PasteLinksScreen as default } from '@/features/links/paste/PasteLinksScreen';

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, SheetScreen } from '@/components';
+
+import { PasteLinksForm } from '../paste/PasteLinksForm';
+import { useLinkLibrary } from '../useLinkLibrary';
+import { LinkForm } from './LinkForm';
+
+/** Edits the link in the `linkId` parameter, or adds a link to the group in `groupId`. */
+export function LinkEditorScreen() {
+  const { t } = useTranslation();
+  const { linkId, groupId = null } = useLocalSearchParams();
+  const query = useLinkLibrary();
+  const library = query.data;
+  const [pastedText, setPastedText] = useState(null);
+
+  // The form edits the link as it was first loaded, so a refetch cannot replace or drop the input.
+  const [link, setLink] = useState(undefined);
+  const storedLink = library?.links.find(({ id }) => id === linkId);
+  if (storedLink && !link) setLink(storedLink);
+
+  if (!library || (linkId && !link)) {
+    return (
+      <SheetScreen title={linkId ? t('links.editor.editTitle') : t('links.editor.newTitle')}>
+        <QueryView query={query}>
+          {() => <EmptyState plain icon="unlink" title={t('common.noLongerAvailable')} />}
+        </QueryView>
+      </SheetScreen>
+    );
+  }
+  if (pastedText) {
+    return <PasteLinksForm library={library} initialText={pastedText} initialGroupId={groupId} />;
+  }
+  return (
+    <LinkForm
+      library={library}
+      link={link}
+      initialGroupId={groupId}
+      onPasteSeveral={link ? undefined : setPastedText}
+    />
+  );
+}

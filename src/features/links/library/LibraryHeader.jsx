@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Button, IconButton, ScreenHeader, Text } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { useAddLink } from '../useAddLink';
+
+// Below this width, relative to the text size, a long title and a labeled button do not both fit.
+const FULL_LAYOUT_MIN_WIDTH = 375;
+
+export function LibraryHeader({ hasActions, isSearchOpen, onToggleSearch }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { addLink } = useAddLink();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = hasActions && width / fontScale < FULL_LAYOUT_MIN_WIDTH;
+  const addProps = { icon: 'add', disabled: isOffline, onPress: () => addLink() };
+
+  return (
+    <ScreenHeader
+      className="gap-2"
+      title={
+        <Text role="heading" variant={isCompact ? 'section' : 'title'} numberOfLines={2}>
+          {t('links.library.title')}
+        </Text>
+      }
+      actions={
+        hasActions && (
+          <>
+            <IconButton
+              icon={isSearchOpen ? 'close' : 'search'}
+              label={isSearchOpen ? t('links.search.close') : t('common.search')}
+              onPress={onToggleSearch}
+            />
+            {isCompact ? (
+              <IconButton variant="primary" label={t('links.library.add')} {...addProps} />
+            ) : (
+              <Button size="small" title={t('links.library.add')} {...addProps} />
+            )}
+          </>
+        )
+      }
+    />
+  );
+}

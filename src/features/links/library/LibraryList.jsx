@@ -1,0 +1,109 @@
+import { useMemo } from 'react';
+
+import { useBottomInset, useRefreshControl } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { SCREEN_MARGIN } from '@/theme';
+
+import { DraggableList } from '../drag/DraggableList';
+import { useCollapsedGroupsStore } from '../groups/useCollapsedGroupsStore';
+import { buildRows } from './buildRows';
+import { GroupHeaderRow, summarizeLinks } from './GroupHeaderRow';
+import { LibraryLinkRow } from './LibraryLinkRow';
+
+// In screen heights. The default of 21 would keep about 200 animated rows mounted.
+const WINDOW_SIZE = 5;
+
+const getRowKey = (row) => row.key;
+
+/** The groups and links of `library`. While `isFiltered`, groups are open and links cannot move. */
+export function LibraryList({
+  library,
+  isFiltered,
+  selection: { selectedIds, setSelected },
+  actions,
+  onOpenSheet,
+  onRefresh,
+  ...listProps
+}) {
+  const isOffline = useIsOffline();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const { collapsedGroupIds, setCollapsed } = useCollapsedGroupsStore();
+  const rows = useMemo(
+    () => buildRows(library, isFiltered ? [] : collapsedGroupIds),
+    [collapsedGroupIds, isFiltered, library],
+  );
+  const canMove = !isOffline && !isFiltered && !selectedIds;
+
+  const togglePin = useStableCallback(actions.togglePin);
+  const openLinkMenu = useStableCallback((link) =>
+    onOpenSheet({ name: 'linkMenu', linkId: link.id }),
+  );
+  const openGroupMenu = useStableCallback((groupId) => onOpenSheet({ name: 'groupMenu', groupId }));
+  const moveLink = useStableCallback((indexes) => actions.moveLink(rows, indexes));
+  const moveLinkByOffset = useStableCallback((link, offset) => {
+    const from = rows.findIndex((row) => row.key === link.id);
+    moveLink({ from, to: from + offset });
+  });
+  const selectGroup = useStableCallback((groupId, isSelected) =>
+    setSelected(rows.find((row) => row.groupId === groupId).links, isSelected),
+  );
+
+  function renderHeader({ groupId, name, links, isCollapsed }) {
+    const isSelected = selectedIds
+      ? links.length > 0 && links.every(({ id }) => selectedIds.has(id))
+      : undefined;
+    return (
+      <GroupHeaderRow
+        groupId={groupId}
+        name={name}
+        {...summarizeLinks(links)}
+        isCollapsed={isCollapsed}
+        isSelected={isSelected}
+        isOffline={isOffline}
+        onCollapse={isFiltered ? undefined : setCollapsed}
+        onOpenMenu={openGroupMenu}
+        onSelect={selectGroup}
+      />
+    );
+  }
+
+  function renderRow({ item: row, index }) {
+    if (row.type === 'header') return renderHeader(row);
+    return (
+      <LibraryLinkRow
+        link={row.link}
+        isFirst={row.isFirst}
+        isLast={row.isLast}
+        isSelected={selectedIds?.has(row.key)}
+        isOffline={isOffline}
+        canMoveUp={canMove && index > (rows[0].type === 'header' ? 1 : 0)}
+        canMoveDown={canMove && index < rows.length - 1}
+        onOpenMenu={openLinkMenu}
+        onSelect={setSelected}
+        onTogglePin={togglePin}
+        onMove={moveLinkByOffset}
+      />
+    );
+  }
+
+  return (
+    <DraggableList
+      testID="link-list"
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      onReorder={moveLink}
+      windowSize={WINDOW_SIZE}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingBottom: selectedIds ? SCREEN_MARGIN : bottomInset,
+      }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components';
+
+import { GroupMenu } from '../groups/GroupMenu';
+import { GroupNameSheet } from '../groups/GroupNameSheet';
+import { GroupOrderSheet } from '../groups/GroupOrderSheet';
+import { MoveToGroupSheet } from '../groups/MoveToGroupSheet';
+import { LinkQrSheet } from '../LinkQrSheet';
+import { LinkMenu } from './LinkMenu';
+
+/**
+ * The library's sheets. `sheet` is null, or has the `name` of the visible one and its subject: a
+ * `linkId`, a `groupId`, or the `links` to move. `visibleLinks` are those that match the search.
+ */
+export function LibrarySheets({ sheet, onChange, groups, visibleLinks, actions, selection }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { name, linkId, groupId, links } = sheet ?? {};
+  const link = linkId && visibleLinks.find(({ id }) => id === linkId);
+  const closeSheet = () => onChange(null);
+
+  function moveLinks(group) {
+    actions.moveToGroup(links, group);
+    selection.endSelection();
+  }
+
+  return (
+    <>
+      <LinkMenu
+        link={name === 'linkMenu' ? link : undefined}
+        actions={actions}
+        onClose={closeSheet}
+        onOpenSheet={onChange}
+        onSelect={selection.setSelected}
+      />
+      <LinkQrSheet visible={name === 'qrCode' && Boolean(link)} link={link} onClose={closeSheet} />
+      <MoveToGroupSheet
+        visible={name === 'moveToGroup'}
+        links={links}
+        groups={groups}
+        onClose={closeSheet}
+        onMove={moveLinks}
+        onCreateGroup={() => onChange({ name: 'groupName', links })}
+      />
+      <GroupMenu
+        visible={name === 'groupMenu'}
+        groupId={groupId}
+        groups={groups}
+        links={visibleLinks}
+        actions={actions}
+        onClose={closeSheet}
+        onOpenSheet={onChange}
+      />
+      <GroupNameSheet
+        visible={name === 'groupName'}
+        group={groups.find(({ id }) => id === groupId)}
+        groups={groups}
+        onClose={closeSheet}
+        onSaved={links ? moveLinks : () => showToast({ message: t('links.groups.saved') })}
+      />
+      <GroupOrderSheet
+        visible={name === 'groupOrder'}
+        groups={groups}
+        onClose={closeSheet}
+        onReorder={(indexes) => actions.moveGroup(groups, indexes)}
+      />
+    </>
+  );
+}
