@@ -4,6 +4,7 @@ package gazetteer
 import (
 	"bytes"
 	_ "embed"
+	"runtime/debug"
 	"slices"
 	"strconv"
 	"strings"
@@ -26,6 +27,9 @@ var loadDataset = sync.OnceValue(func() *dataset.Dataset {
 	if err != nil {
 		panic(err) // The file is embedded, so every test of this package fails first.
 	}
+	// Decoding allocates about three times the result. Without a collection here, that garbage
+	// would set the next heap goal.
+	debug.FreeOSMemory()
 	return data
 })
 
