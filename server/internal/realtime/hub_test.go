@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/fasthttp/websocket"
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -58,21 +59,34 @@ func TestSignOutClosesOnlyThatSessionsSockets(t *testing.T) {
 }
 
 func TestSocketClosesWhenItsSessionIsDeletedDuringTheHandshake(t *testing.T) {
-	server := testserver.New(t)
 	session := realtime.Session{Verify: func(context.Context) error { return apperror.ErrUnauthorized }}
-	httpServer := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		if connection, err := new(websocket.Upgrader).Upgrade(writer, request, nil); assert.NoError(t, err) {
-			server.App.Services.Hub.ServeSocket(connection, session)
-		}
-	}))
-	defer httpServer.Close()
 
-	connection, status := dialSocket(t, httpServer.Listener.Addr().String(), nil)
+	connection := serveSession(t, testserver.New(t), session)
 
-	require.Equal(t, http.StatusSwitchingProtocols, status)
 	require.NoError(t, connection.SetReadDeadline(time.Now().Add(testserver.WaitTimeout)))
 	_, _, err := connection.ReadMessage()
 	assert.True(t, websocket.IsCloseError(err, websocket.CloseAbnormalClosure), "expected a closed socket, but: %v", err)
+}
+
+func TestFullQueueClosesItsSocketInsteadOfBlockingTheListener(t *testing.T) {
+	server := testserver.New(t)
+	slowUserID := uuid.New()
+	otherSocket := server.OpenSocket(server.CreateUser("Maya"))
+	// Nothing drains the queue while Verify blocks.
+	verifyContexts := make(chan context.Context)
+	serveSession(t, server, realtime.Session{UserID: slowUserID, Verify: func(ctx context.Context) error {
+		verifyContexts <- ctx
+		<-ctx.Done()
+		return ctx.Err()
+	}})
+	slowSocketContext := <-verifyContexts
+
+	for range 257 {
+		require.NoError(t, realtime.Publish(server.DB, slowUserID, contactAddedEvent))
+	}
+
+	assert.Empty(t, otherSocket.ReadCommittedEvents())
+	assert.ErrorIs(t, slowSocketContext.Err(), context.Canceled)
 }
 
 func TestSocketBeyondTheLimitReplacesTheOldest(t *testing.T) {
@@ -118,6 +132,20 @@ func TestHandshakeAcceptsTheOriginHeaderOfAndroid(t *testing.T) {
 
 func TestRequestWithoutUpgradeIsInvalid(t *testing.T) {
 	testserver.New(t).CreateUser("Maya").Get("/events").RequireError(api.ErrorCodeInvalidRequest)
+}
+
+// serveSession connects a client to the server's hub with session, without the API's handshake.
+func serveSession(t *testing.T, server *testserver.Server, session realtime.Session) *websocket.Conn {
+	t.Helper()
+	httpServer := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if connection, err := new(websocket.Upgrader).Upgrade(writer, request, nil); assert.NoError(t, err) {
+			server.App.Services.Hub.ServeSocket(connection, session)
+		}
+	}))
+	t.Cleanup(httpServer.Close)
+	connection, status := dialSocket(t, httpServer.Listener.Addr().String(), nil)
+	require.Equal(t, http.StatusSwitchingProtocols, status)
+	return connection
 }
 
 // dialSocket returns the handshake's status, and a nil connection when it was refused.
