@@ -2,7 +2,7 @@ import createClient from 'openapi-fetch';
 
 import { ApiError } from './ApiError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 // A proxy in front of the server responds without the API's error body.
 const ERROR_CODES_BY_STATUS = {
