@@ -34,7 +34,8 @@ CREATE TABLE users (
 -- Partial, so that the Google account of a deleted user can create a new user.
 CREATE UNIQUE INDEX users_auth_subject_key ON users (auth_subject) WHERE deleted_at IS NULL;
 CREATE INDEX ON users (search_name, short_id) WHERE discoverable;
-CREATE INDEX ON users (deleted_at) WHERE deleted_at IS NOT NULL;
+-- The inactive users, for counts that exclude them and for the purge.
+CREATE INDEX ON users (id) WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL;
 CREATE INDEX ON users (pro_until) WHERE plan = 'pro';
 
 CREATE TABLE sessions (

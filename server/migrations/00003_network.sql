@@ -8,8 +8,8 @@ CREATE TABLE contacts (
     PRIMARY KEY (owner_id, contact_id),
     CHECK (owner_id <> contact_id)
 );
-CREATE INDEX ON contacts (owner_id, created_at, contact_id);
-CREATE INDEX ON contacts (contact_id, created_at, owner_id);
+CREATE INDEX ON contacts (owner_id, created_at);
+CREATE INDEX ON contacts (contact_id, created_at);
 
 CREATE TABLE bookmarks (
     id         uuid PRIMARY KEY,
@@ -17,10 +17,9 @@ CREATE TABLE bookmarks (
     -- Null after the link is deleted; the row stays as a placeholder.
     link_id    uuid REFERENCES links ON DELETE SET NULL,
     created_at timestamptz NOT NULL,
-    UNIQUE (owner_id, link_id)
+    UNIQUE (link_id, owner_id)
 );
 CREATE INDEX ON bookmarks (owner_id, created_at, id);
-CREATE INDEX ON bookmarks (link_id);
 
 -- +goose Down
 DROP TABLE bookmarks, contacts;

@@ -73,7 +73,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		DB:            db,
 		Photos:        photos,
 		Services:      services,
-		HTTPServer:    httpapi.NewServer(settings, services, logger, dependencies.Middleware),
+		HTTPServer:    httpapi.NewServer(settings, services, dependencies.Clock, logger, dependencies.Middleware),
 		Dispatcher:    dispatcher,
 		scheduler:     job.NewScheduler(db, logger, buildTasks(services, dispatcher)),
 		listenAddress: settings.ListenAddress,

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -29,7 +28,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int, timeSource cloc
 	// JIT compilation takes longer than any of the server's queries.
 	connectionConfig.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	if err := pool.PingContext(ctx); err != nil {
@@ -56,13 +55,4 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
-}
-
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

@@ -31,27 +31,15 @@ type Keyset[Row any] struct {
 // FindPage returns the rows of query that follow cursor, never as a nil slice, and the cursor of
 // the next page, which is nil on the last one.
 func (k Keyset[Row]) FindPage(query *gorm.DB, cursor *string, limit *int) ([]Row, *string, error) {
-	pageSize := defaultPageSize
-	if limit != nil {
-		pageSize = *limit
+	query, err := k.LimitToPage(query, cursor, limit)
+	if err != nil {
+		return nil, nil, err
 	}
-	operator, direction := ">", " ASC"
-	if k.Descending {
-		operator, direction = "<", " DESC"
-	}
-	if cursor != nil && *cursor != "" {
-		values, err := k.decodeCursor(*cursor)
-		if err != nil {
-			return nil, nil, err
-		}
-		query = query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(k.Columns, ", "), operator), values)
-	}
-
 	rows := []Row{}
-	order := strings.Join(k.Columns, direction+", ") + direction
-	if err := query.Order(order).Limit(pageSize + 1).Find(&rows).Error; err != nil {
-		return nil, nil, fmt.Errorf("read page ordered by %s: %w", order, err)
+	if err := query.Find(&rows).Error; err != nil {
+		return nil, nil, fmt.Errorf("read page ordered by %v: %w", k.Columns, err)
 	}
+	pageSize := getPageSize(limit)
 	if len(rows) <= pageSize {
 		return rows, nil, nil
 	}
@@ -60,6 +48,30 @@ func (k Keyset[Row]) FindPage(query *gorm.DB, cursor *string, limit *int) ([]Row
 		return nil, nil, fmt.Errorf("encode cursor: %w", err)
 	}
 	return rows[:pageSize], new(base64.RawURLEncoding.EncodeToString(encoded)), nil
+}
+
+// LimitToPage orders query and restricts it to the page after cursor, plus one row that shows
+// whether another page follows.
+func (k Keyset[Row]) LimitToPage(query *gorm.DB, cursor *string, limit *int) (*gorm.DB, error) {
+	operator, direction := ">", " ASC"
+	if k.Descending {
+		operator, direction = "<", " DESC"
+	}
+	if cursor != nil && *cursor != "" {
+		values, err := k.decodeCursor(*cursor)
+		if err != nil {
+			return nil, err
+		}
+		query = query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(k.Columns, ", "), operator), values)
+	}
+	return query.Order(strings.Join(k.Columns, direction+", ") + direction).Limit(getPageSize(limit) + 1), nil
+}
+
+func getPageSize(limit *int) int {
+	if limit == nil {
+		return defaultPageSize
+	}
+	return *limit
 }
 
 // decodeCursor parses each value into the Go type of its column, so that no cursor can make

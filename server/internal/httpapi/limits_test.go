@@ -5,6 +5,7 @@ import (
 	"strconv"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -23,7 +24,17 @@ func TestRequestPastRateLimitReturns429WithRetryAfter(t *testing.T) {
 	response := user.Get("/me").RequireStatus(http.StatusTooManyRequests)
 
 	response.RequireError(api.ErrorCodeRateLimited)
-	assert.NotEmpty(t, response.Header.Get("Retry-After"))
+	assert.Equal(t, "60", response.Header.Get("Retry-After"))
+}
+
+func TestRateLimitResetsEachMinute(t *testing.T) {
+	server := testserver.New(t, allowOneRequest)
+	user := server.CreateUser("Maya")
+	user.Get("/me").RequireStatus(http.StatusOK)
+
+	server.Clock.Advance(time.Minute)
+
+	user.Get("/me").RequireStatus(http.StatusOK)
 }
 
 func TestRateLimitIsPerAccount(t *testing.T) {

@@ -9,6 +9,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"octavo/server/internal/clock"
 	"octavo/server/internal/config"
 	"octavo/server/internal/photo"
 )
@@ -28,7 +29,9 @@ type Server struct {
 }
 
 // NewServer registers the middleware and every route of the contract.
-func NewServer(settings config.Config, services Services, logger *slog.Logger, middleware []Middleware) *Server {
+func NewServer(
+	settings config.Config, services Services, timeSource clock.Clock, logger *slog.Logger, middleware []Middleware,
+) *Server {
 	router := fiber.New(fiber.Config{
 		// authenticate compares paths literally, so the router must not accept other spellings.
 		CaseSensitive: true,
@@ -54,7 +57,7 @@ func NewServer(settings config.Config, services Services, logger *slog.Logger, m
 		router.Use(entryPointMiddleware)
 	}
 	router.Use(logRequests(logger), recoverPanics(logger), setDeadline, h.authenticate)
-	registerRateLimits(router, settings.RateLimits)
+	registerRateLimits(router, settings.RateLimits, timeSource)
 	router.Use(checkBody)
 
 	router.Put(photoUploadPath, h.uploadPhoto)

@@ -1,6 +1,7 @@
 package network_test
 
 import (
+	"slices"
 	"testing"
 	"time"
 
@@ -23,6 +24,14 @@ func listFeed(viewer testserver.User) []api.FeedItem {
 	return testserver.ListAll[api.FeedItem](viewer, "/network/feed?limit=2")
 }
 
+func listFeedLinkIDs(viewer testserver.User) []uuid.UUID {
+	var linkIDs []uuid.UUID
+	for _, item := range listFeed(viewer) {
+		linkIDs = append(linkIDs, item.Link.ID)
+	}
+	return linkIDs
+}
+
 func TestFeedListsPublicLinkWithItsOwner(t *testing.T) {
 	server, viewer, contact := startWithContact(t)
 	group := model.LinkGroup{ID: uuid.New(), OwnerID: contact.ID, Name: "Work"}
@@ -43,12 +52,7 @@ func TestFeedIsOrderedByPublicationTime(t *testing.T) {
 	}
 	middleID, newestID, oldestID := insertLink(time.Hour), insertLink(time.Minute), insertLink(24*time.Hour)
 
-	var actualIDs []uuid.UUID
-	for _, item := range listFeed(viewer) {
-		actualIDs = append(actualIDs, item.Link.ID)
-	}
-
-	assert.Equal(t, []uuid.UUID{newestID, middleID, oldestID}, actualIDs)
+	assert.Equal(t, []uuid.UUID{newestID, middleID, oldestID}, listFeedLinkIDs(viewer))
 }
 
 func TestFeedOmitsLinkThatTurnedPrivate(t *testing.T) {
@@ -65,15 +69,33 @@ func TestFeedOmitsUserWhoOnlyAddedTheViewer(t *testing.T) {
 	assert.Empty(t, listFeed(viewer))
 }
 
-func TestFeedOmitsHiddenContact(t *testing.T) {
-	for name, hideTarget := range testserver.HidingCauses {
-		t.Run(name, func(t *testing.T) {
-			server, viewer, contact := startWithContact(t)
-			server.InsertLink(contact, true)
-
-			hideTarget(server, viewer, contact)
-
-			assert.Empty(t, listFeed(viewer))
-		})
+func TestFeedPagesThroughInterleavedLinksOfManyContacts(t *testing.T) {
+	server := testserver.New(t)
+	viewer := server.CreateUser("Jonas")
+	contacts := make([]testserver.User, 5)
+	for index := range contacts {
+		contacts[index] = server.CreateUser("Contact")
+		addContact(viewer, contacts[index])
 	}
+	var expectedIDs []uuid.UUID
+	for _, contactIndex := range []int{0, 1, 2, 3, 4, 0, 0, 0, 4, 2, 1} {
+		server.Clock.Advance(time.Minute)
+		expectedIDs = slices.Insert(expectedIDs, 0, server.InsertLink(contacts[contactIndex], true).ID)
+	}
+
+	assert.Equal(t, expectedIDs, listFeedLinkIDs(viewer))
+}
+
+func TestFeedOmitsHiddenContactsBeforeApplyingTheLimit(t *testing.T) {
+	server, viewer, contact := startWithContact(t)
+	visibleLink := server.InsertLink(contact, true)
+	server.Clock.Advance(time.Minute)
+	for name, hideTarget := range testserver.HidingCauses {
+		hiddenContact := server.CreateUser(name)
+		addContact(viewer, hiddenContact)
+		server.InsertLink(hiddenContact, true)
+		hideTarget(server, viewer, hiddenContact)
+	}
+
+	assert.Equal(t, []uuid.UUID{visibleLink.ID}, listFeedLinkIDs(viewer))
 }

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"octavo/server/api"
 	"octavo/server/internal/clock"
@@ -14,6 +15,16 @@ import (
 	"octavo/server/internal/shortid"
 	"octavo/server/internal/visibility"
 )
+
+// buildProfileQuery returns the SQL of the most frequent request, so that it is built only once.
+// $1 is the viewer's ID and $2 the short ID.
+func buildProfileQuery(db *gorm.DB) string {
+	viewer := gorm.Expr("$1")
+	return db.Session(&gorm.Session{DryRun: true}).
+		Select("id, time_zone, ? AS profile", visibility.SelectProfile("users", viewer, visibility.AllLinks)).
+		Where("short_id = $2").Scopes(visibility.Users("users", viewer)).
+		Find(&model.User{}).Statement.SQL.String()
+}
 
 // GetProfile returns the profile that shortIDInput addresses, as viewerID may see it, and records
 // the view unless the viewer is the owner.
@@ -27,9 +38,7 @@ func (s *Service) GetProfile(ctx context.Context, viewerID uuid.UUID, shortIDInp
 		TimeZone string
 		Profile  api.Profile `gorm:"serializer:json"`
 	}
-	result := s.db.WithContext(ctx).Table("users").
-		Select("id, time_zone, ? AS profile", visibility.SelectProfile("users", viewerID, visibility.AllLinks)).
-		Where("short_id = ?", shortID).Scopes(visibility.Users("users", viewerID)).Find(&owner)
+	result := s.db.WithContext(ctx).Raw(s.profileQuery, viewerID, shortID).Find(&owner)
 	if result.Error != nil {
 		return api.Profile{}, fmt.Errorf("read profile: %w", result.Error)
 	}

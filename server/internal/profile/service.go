@@ -30,12 +30,13 @@ type Service struct {
 	db            *gorm.DB
 	clock         clock.Clock
 	photos        *photo.Store
+	profileQuery  string
 	viewCommitter *database.GroupCommitter[model.ProfileView]
 }
 
 // NewService returns a Service that keeps photo files in photos.
 func NewService(db *gorm.DB, clock clock.Clock, photos *photo.Store) *Service {
-	service := &Service{db: db, clock: clock, photos: photos}
+	service := &Service{db: db, clock: clock, photos: photos, profileQuery: buildProfileQuery(db)}
 	service.viewCommitter = database.NewGroupCommitter(service.insertViews)
 	return service
 }

@@ -24,9 +24,8 @@ func SelectUserSummary(userAlias string) clause.Expr {
 
 // SelectPublicLink returns an api.PublicLink, or NULL when an outer join found no link.
 func SelectPublicLink(linkAlias string, viewer any) clause.Expr {
-	groupName := "(SELECT name FROM link_groups WHERE link_groups.id = " + linkAlias + ".group_id)"
-	return gorm.Expr(fmt.Sprintf("(SELECT to_json(item) FROM (SELECT %s) AS item WHERE %s.id IS NOT NULL)",
-		listPublicLinkColumns(linkAlias, groupName), linkAlias), viewer)
+	return gorm.Expr(fmt.Sprintf("(SELECT to_json(item) FROM (?) AS item WHERE %s.id IS NOT NULL)", linkAlias),
+		selectPublicLinkRows("(SELECT "+linkAlias+".*)", viewer))
 }
 
 // SelectProfile returns an api.Profile with its first linkLimit public links in profile order.
@@ -47,19 +46,17 @@ func listUserSummaryColumns(userAlias string) string {
 
 func selectPublicLinks(ownerAlias string, viewer any, linkLimit int) clause.Expr {
 	return gorm.Expr(fmt.Sprintf(`ARRAY(SELECT item FROM (
-		SELECT %s FROM links AS public_link
-		LEFT JOIN link_groups AS link_group ON link_group.id = public_link.group_id
-		WHERE %s
+		? WHERE %s
 		ORDER BY public_link.pinned DESC, link_group.position NULLS LAST, public_link.position, public_link.id
 		LIMIT %d
-	) AS item)`,
-		listPublicLinkColumns("public_link", "link_group.name"), isPublicLinkOf("public_link", ownerAlias), linkLimit),
-		viewer)
+	) AS item)`, isPublicLinkOf("public_link", ownerAlias), linkLimit), selectPublicLinkRows("links", viewer))
 }
 
-// listPublicLinkColumns returns SQL with one placeholder, for the viewer.
-func listPublicLinkColumns(linkAlias, groupName string) string {
-	return fmt.Sprintf(`%[1]s.id, %[1]s.platform, %[1]s.url, %[1]s.title, %[1]s.pinned, %[2]s AS "groupName",
-		(SELECT saved.id FROM bookmarks AS saved WHERE saved.link_id = %[1]s.id AND saved.owner_id = ?) AS "bookmarkId"`,
-		linkAlias, groupName)
+// selectPublicLinkRows selects the fields of api.PublicLink for each row of linkSource.
+func selectPublicLinkRows(linkSource string, viewer any) clause.Expr {
+	return gorm.Expr(`SELECT public_link.id, public_link.platform, public_link.url, public_link.title, public_link.pinned,
+			link_group.name AS "groupName", saved.id AS "bookmarkId"
+		FROM `+linkSource+` AS public_link
+		LEFT JOIN link_groups AS link_group ON link_group.id = public_link.group_id
+		LEFT JOIN bookmarks AS saved ON saved.link_id = public_link.id AND saved.owner_id = ?`, viewer)
 }
