@@ -50,7 +50,7 @@ func (s *Service) ListFeed(ctx context.Context, viewerID uuid.UUID, params api.L
 // n contacts whose next link is newest. That reads one index entry per contact instead of every link.
 func selectFeedOwnerIDs(db *gorm.DB, viewerID uuid.UUID, params api.ListFeedParams) (*gorm.DB, error) {
 	contactLinks, err := feedKeyset.LimitToPage(
-		db.Table("links").Select("published_at, id").Where("owner_id = contacts.contact_id AND is_public"),
+		db.Table("links").Select("published_at, id").Where(visibility.IsPublicLinkOf("links", "contacts.contact_id")),
 		params.Cursor, params.Limit)
 	if err != nil {
 		return nil, err

@@ -49,7 +49,7 @@ func selectPublicLinks(ownerAlias string, viewer any, linkLimit int) clause.Expr
 		? WHERE %s
 		ORDER BY public_link.pinned DESC, link_group.position NULLS LAST, public_link.position, public_link.id
 		LIMIT %d
-	) AS item)`, isPublicLinkOf("public_link", ownerAlias), linkLimit), selectPublicLinkRows("links", viewer))
+	) AS item)`, IsPublicLinkOf("public_link", ownerAlias+".id"), linkLimit), selectPublicLinkRows("links", viewer))
 }
 
 // selectPublicLinkRows selects the fields of api.PublicLink for each row of linkSource.

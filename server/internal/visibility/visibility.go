@@ -41,7 +41,7 @@ func IsUserIDVisible(userIDColumn string, viewer any) clause.Expr {
 
 // IsLinkVisible is the condition that the link is public and that viewer may see its owner.
 func IsLinkVisible(linkAlias, ownerAlias string, viewer any) clause.Expr {
-	return gorm.Expr("("+isPublicLinkOf(linkAlias, ownerAlias)+" AND ?)", IsUserVisible(ownerAlias, viewer))
+	return gorm.Expr("("+IsPublicLinkOf(linkAlias, ownerAlias+".id")+" AND ?)", IsUserVisible(ownerAlias, viewer))
 }
 
 // Users is the scope form of IsUserVisible.
@@ -68,8 +68,9 @@ func CanSendProposal(recipientAlias string, sender any) clause.Expr {
 		recipientAlias), sender, IsContact(gorm.Expr(recipientAlias+".id"), sender))
 }
 
-func isPublicLinkOf(linkAlias, ownerAlias string) string {
-	return linkAlias + ".is_public AND " + linkAlias + ".owner_id = " + ownerAlias + ".id"
+// IsPublicLinkOf is the link's half of IsLinkVisible, for a query that checks the owner separately.
+func IsPublicLinkOf(linkAlias, ownerIDColumn string) string {
+	return linkAlias + ".is_public AND " + linkAlias + ".owner_id = " + ownerIDColumn
 }
 
 // isUnblocked uses NOT IN, for which PostgreSQL hashes the viewer's blocks once per statement.
