@@ -73,6 +73,6 @@ module.exports = defineConfig([
     files: ['**/*.config.js', 'dev/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
-  // Playwright fixtures receive a function named `use`, which is not React's hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
 ]);

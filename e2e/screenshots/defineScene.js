@@ -5,6 +5,7 @@ import path from 'node:path';
 import { resources } from '../../test/readTranslations';
 import { expect, test } from '../support/fixtures';
 import { API_URL } from '../support/servers';
+import { createSessionItem } from '../support/users';
 import { OUTPUT_DIRECTORY } from './variants';
 
 const SAMPLE_SUBJECT = 'maya';
@@ -55,9 +56,10 @@ async function findAccessibilityViolations(page) {
 async function openAsUser(page, href, user) {
   // Metro's status page gives access to the app's storage without starting the app.
   await page.goto('/status');
-  await page.evaluate((session) => {
-    localStorage.setItem('dev.session', JSON.stringify(session));
-  }, user?.session ?? null);
+  await page.evaluate(
+    ({ name, value }) => localStorage.setItem(name, value),
+    createSessionItem(user),
+  );
   await page.goto(href);
 }
 

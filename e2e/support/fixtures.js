@@ -2,7 +2,7 @@ import { test as baseTest } from '@playwright/test';
 
 import { installOfflineSwitch } from './network';
 import { APP_URL } from './servers';
-import { createUser, signInUser } from './users';
+import { createSessionItem, createUser, signInUser } from './users';
 
 export { expect } from '@playwright/test';
 
@@ -10,7 +10,7 @@ export { expect } from '@playwright/test';
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 function createStorageState(user) {
-  const localStorage = user ? [{ name: 'dev.session', value: JSON.stringify(user.session) }] : [];
+  const localStorage = user ? [createSessionItem(user)] : [];
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
 }
 

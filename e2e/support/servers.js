@@ -1,11 +1,9 @@
 import path from 'node:path';
 
-const {
-  API_PORT = '8090',
-  METRO_PORT = '8091',
-  DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres',
-  E2E_DATABASE = 'octavo_e2e',
-} = process.env;
+const API_PORT = process.env.API_PORT ?? '8090';
+const METRO_PORT = process.env.METRO_PORT ?? '8091';
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
+const E2E_DATABASE = process.env.E2E_DATABASE ?? 'octavo_e2e';
 
 // The first start compiles the server and seeds the database.
 const START_TIMEOUT_MS = 600_000;

@@ -22,3 +22,8 @@ export async function createUser(profile) {
   const body = { displayName: 'Sam Rivera', category: 'photographer', ...profile };
   return { ...user, ...(await user.api.PUT('/me/profile', { body })) };
 }
+
+/** Returns the localStorage item from which dev/browserServices.js reads the session of `user`. */
+export function createSessionItem(user) {
+  return { name: 'dev.session', value: JSON.stringify(user?.session ?? null) };
+}
