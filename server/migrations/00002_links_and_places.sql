@@ -26,7 +26,9 @@ CREATE TABLE links (
     -- Set the first time is_public becomes true.
     published_at timestamptz
 ) WITH (fillfactor = 90);
-CREATE INDEX ON links (owner_id, published_at);
+CREATE INDEX ON links (owner_id);
+-- Lets the feed select its page with an index-only scan.
+CREATE INDEX ON links (owner_id, published_at, id) WHERE is_public;
 CREATE INDEX ON links (group_id) WHERE group_id IS NOT NULL;
 
 CREATE TABLE places (
