@@ -1,4 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/theme';
@@ -39,6 +41,8 @@ export function PaginatedList({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const hasData = query.data !== undefined;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   function loadNextPage() {
     // After a failure, only Retry requests the page again.
@@ -61,6 +65,7 @@ export function PaginatedList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderCell}
       keyExtractor={keyExtractor}

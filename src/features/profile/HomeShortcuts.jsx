@@ -11,7 +11,7 @@ const MIN_TILE_LAYOUT_WIDTH = 350;
 
 function ShortcutTile({ icon, title, subtitle, onPress }) {
   return (
-    <Card onPress={onPress} className="min-w-[29%] shrink grow p-3">
+    <Card onPress={onPress} className="flex-1 p-3 pe-1.5">
       <IconCircle icon={icon} className="mb-2" />
       <Text weight="semibold" style={{ fontSize: 14 }}>
         {title}

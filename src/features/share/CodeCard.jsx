@@ -10,7 +10,7 @@ const MIN_CODE_SIZE = 220;
 const MAX_CODE_SIZE = 320;
 // The space that everything else on the screen takes, at the default text size.
 const RESERVED_WIDTH = 72;
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 488;
 
 function useCodeSize() {
   const { width, height } = useWindowDimensions();

@@ -41,7 +41,7 @@ function ContactCard({ user, exportRef }) {
         exportRef={exportRef}
       />
       {links.length > 0 && (
-        <Text variant="caption" tone="onDark" align="center" className="px-2 pt-2.5">
+        <Text variant="caption" tone="onDark" align="center" className="-mb-2 px-2 pt-2">
           {t('share.includedLinks', { titles })}
         </Text>
       )}
@@ -106,7 +106,7 @@ export function ShareScreen() {
           { value: 'contact', label: t('share.contactCard') },
         ]}
       />
-      <View className="grow pt-1">
+      <View className="grow py-1">
         {codeKind === 'contact' ? (
           <ContactCard user={user} exportRef={exportRef} />
         ) : (
