@@ -3,11 +3,15 @@ package photo
 
 import (
 	"crypto/rand"
+	"crypto/sha256"
 	"errors"
 	"fmt"
 	"io/fs"
 	"os"
 	"path/filepath"
+	"strings"
+
+	"github.com/google/uuid"
 )
 
 // URLPrefix is the path under which the API serves photos.
@@ -25,7 +29,7 @@ func OpenStore(directory string) (*Store, error) {
 		return nil, fmt.Errorf("create PHOTO_DIRECTORY: %w", err)
 	}
 	store := &Store{directory: directory}
-	fileName, err := store.Save(nil)
+	fileName, err := store.SaveForOwner(uuid.Nil, nil)
 	if err != nil {
 		return nil, fmt.Errorf("PHOTO_DIRECTORY is not writable: %w", err)
 	}
@@ -40,9 +44,14 @@ func BuildURL(fileName *string) *string {
 	return new(URLPrefix + *fileName)
 }
 
-// Save writes content to disk under a new unguessable file name, and returns that name.
+// Save writes content without an owner.
 func (s *Store) Save(content []byte) (string, error) {
-	fileName := rand.Text() + ".jpg"
+	return s.SaveForOwner(uuid.Nil, content)
+}
+
+// SaveForOwner writes content to disk under a new unguessable file name, and returns that name.
+func (s *Store) SaveForOwner(ownerID uuid.UUID, content []byte) (string, error) {
+	fileName := buildOwnerPrefix(ownerID) + rand.Text() + ".jpg"
 	file, err := os.OpenFile(filepath.Join(s.directory, fileName), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o640)
 	if err != nil {
 		return "", fmt.Errorf("create photo: %w", err)
@@ -69,4 +78,22 @@ func (s *Store) Remove(fileName string) error {
 		return fmt.Errorf("remove photo: %w", err)
 	}
 	return nil
+}
+
+// RemoveAllOfOwner deletes every file of ownerID, including one that an interrupted upload left
+// without a reference in the database.
+func (s *Store) RemoveAllOfOwner(ownerID uuid.UUID) error {
+	entries, err := os.ReadDir(s.directory)
+	prefix := buildOwnerPrefix(ownerID)
+	for _, entry := range entries {
+		if strings.HasPrefix(entry.Name(), prefix) {
+			err = errors.Join(err, s.Remove(entry.Name()))
+		}
+	}
+	return err
+}
+
+// buildOwnerPrefix hashes ownerID, because other users see the file name.
+func buildOwnerPrefix(ownerID uuid.UUID) string {
+	return fmt.Sprintf("%.12x-", sha256.Sum256(ownerID[:]))
 }

@@ -12,6 +12,7 @@ import (
 
 	"octavo/server/api"
 	"octavo/server/internal/apperror"
+	"octavo/server/internal/database"
 	"octavo/server/internal/model"
 	"octavo/server/internal/photo"
 	"octavo/server/internal/text"
@@ -26,7 +27,7 @@ func (s *Service) ReplacePhoto(ctx context.Context, userID uuid.UUID, upload io.
 	if err != nil {
 		return api.User{}, err
 	}
-	fileName, err := s.photos.Save(content)
+	fileName, err := s.photos.SaveForOwner(userID, content)
 	if err != nil {
 		return api.User{}, err
 	}
@@ -68,6 +69,10 @@ func (s *Service) setPhotoFileName(ctx context.Context, userID uuid.UUID, fileNa
 			unusedFileName = user.PhotoFileName
 			return nil
 		})
+	if database.IsOutage(err) {
+		// The commit may have succeeded, so either file can be the current one.
+		return user, err
+	}
 	if err != nil {
 		unusedFileName = fileName
 	}
