@@ -2,6 +2,7 @@ package app_test
 
 import (
 	"context"
+	"log/slog"
 	"net"
 	"net/http"
 	"os"
@@ -16,6 +17,7 @@ import (
 	"octavo/server/internal/app"
 	"octavo/server/internal/auth"
 	"octavo/server/internal/config"
+	"octavo/server/internal/httpapi"
 	"octavo/server/internal/testserver"
 )
 
@@ -53,11 +55,12 @@ func TestShutdownCompletesRunningRequest(t *testing.T) {
 	server := testserver.New(t, func(setup *testserver.Setup) {
 		setup.IDTokenVerifier = callbackVerifier(func() {
 			startShutdown()
-			assert.Eventually(t, isListenerClosed, 5*time.Second, time.Millisecond)
+			testserver.WaitUntil(t, "the listener is closed", isListenerClosed)
 		})
 	})
+	httpServer := httpapi.NewServer(server.Config, server.App.Services, server.Clock, slog.New(slog.DiscardHandler), nil)
 	serveResult := make(chan error, 1)
-	go func() { serveResult <- server.App.HTTPServer.Serve(ctx, listener) }()
+	go func() { serveResult <- httpServer.Serve(ctx, listener) }()
 
 	response, err := http.Post("http://"+address+"/auth/google", "application/json", strings.NewReader(`{"idToken":"token"}`))
 

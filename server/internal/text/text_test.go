@@ -30,17 +30,17 @@ func TestIsStorable(t *testing.T) {
 
 func TestFold(t *testing.T) {
 	for input, expected := range map[string]string{
-		"Émile":       "emile",
-		"İpek":        "ipek",
-		"Łódź":        "lodz",
-		"Tromsø":      "tromso",
-		"Straße":      "strasse",
-		"São  Paulo ": "sao paulo",
-		"O’Neil":      "o'neil",
-		"МОСКВА":      "москва",
-		"Андрей":      "андрей",
-		"मुंबई":       "मुंबई",
-		"القاهرة":     "القاهرة",
+		"Émile":      "emile",
+		"İpek":       "ipek",
+		"Łódź":       "lodz",
+		"Tromsø":     "tromso",
+		"Straße":     "strasse",
+		"São  Paulo": "sao paulo",
+		"O’Neil":     "o'neil",
+		"МОСКВА":     "москва",
+		"Андрей":     "андрей",
+		"मुंबई":      "मुंबई",
+		"القاهرة":    "القاهرة",
 	} {
 		assert.Equal(t, expected, text.Fold(input))
 	}
