@@ -1,4 +1,5 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -107,7 +108,9 @@ export function useMakeDecision() {
       }
 
       saveDecision({ application, status });
+      Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
       showToast({
+        tone: status === 'shortlisted' ? 'warning' : 'info',
         icon: DECISION_ICONS[status],
         message: t(`applications.decisions.${status}.toast`, {
           name: application.applicant.displayName,

@@ -18,10 +18,10 @@ export function ApplicantProfileCard({ application: { applicant, status }, onMen
           <Touchable
             accessibilityHint={t('applications.detail.openProfile')}
             onPress={() => openProfile(applicant.shortId)}
-            className="flex-1 flex-row items-center gap-3"
+            className="flex-1 flex-row gap-3"
           >
             <Avatar user={applicant} size={64} shape="square" />
-            <View className="flex-1 gap-1.5">
+            <View className="flex-1 justify-center gap-1.5">
               <Text variant="title">{applicant.displayName}</Text>
               <View className="flex-row flex-wrap gap-1.5">
                 <CategoryBadge category={applicant.category} />

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, FieldLabel, Text } from '@/components';
-import { PublicLinkRow } from '@/features/links/PublicLinkRow';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { ApplicantLinkList } from './ApplicantLinkList';
 import { ApplicantProfileCard } from './ApplicantProfileCard';
 import { ReviewNoteField } from './ReviewNoteField';
 
@@ -31,16 +31,7 @@ export function ApplicationDetails({ application, onMenuPress }) {
       </View>
       <View className="gap-1.5">
         <FieldLabel>{t('applications.detail.links')}</FieldLabel>
-        <Card divided>
-          {applicant.links.map((link) => (
-            <PublicLinkRow key={link.id} link={link} />
-          ))}
-          {applicant.links.length === 0 && (
-            <Text tone="secondary" className="p-4">
-              {t('applications.detail.noLinks')}
-            </Text>
-          )}
-        </Card>
+        <ApplicantLinkList links={applicant.links} />
       </View>
       <ReviewNoteField key={application.id} application={application} />
     </>

@@ -118,3 +118,13 @@ test('the menu blocks the applicant', async () => {
 
   expect(api.getRequests('blockUser')[0].params).toEqual({ shortId: 'R4TW8NB3' });
 });
+
+test('links after the fourth are shown on request', async () => {
+  const links = [1, 2, 3, 4, 5].map((number) => buildPublicLink({ title: `Reel ${number}` }));
+  await openFirstApplication([buildApplication('Ana', { applicant: { links } })]);
+  expect(screen.queryByText('Reel 5')).not.toBeOnTheScreen();
+
+  await pressButton('Show more links');
+
+  expect(screen.getByText('Reel 5')).toBeOnTheScreen();
+});

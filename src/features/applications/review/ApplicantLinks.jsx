@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Touchable } from '@/components';
 import { getLinkTitle } from '@/features/links/getLinkTitle';
@@ -7,12 +8,12 @@ import { PlatformIcon } from '@/features/links/PlatformIcon';
 import { useOpenLink } from '@/features/links/useOpenLink';
 
 /** An applicant's public links as icons that open them. */
-export function ApplicantLinks({ links }) {
+export function ApplicantLinks({ links, className }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
 
   return (
-    <View className="flex-row">
+    <View className={twMerge('flex-row', className)}>
       {links.map((link, index) => (
         // The index lets a recycled card reuse these views.
         <Touchable
