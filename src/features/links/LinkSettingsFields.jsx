@@ -23,6 +23,14 @@ export function LinkSettingsFields({ control, groups }) {
 
   return (
     <>
+      <SwitchRow
+        icon={isPublic ? 'earth' : 'lock-closed'}
+        title={t('links.visibility.public')}
+        subtitle={isPublic ? t('links.editor.publicHint') : t('links.editor.privateHint')}
+        value={isPublic}
+        onValueChange={setIsPublic}
+        className="p-0"
+      />
       <ChipGroup label={t('links.editor.group')}>
         {[{ id: null, name: t('links.editor.noGroup') }, ...groups].map(({ id, name }) => (
           <Chip key={id} label={name} selected={id === groupId} onPress={() => setGroupId(id)} />
@@ -35,14 +43,6 @@ export function LinkSettingsFields({ control, groups }) {
           onPress={() => setIsCreatingGroup(true)}
         />
       </ChipGroup>
-      <SwitchRow
-        icon={isPublic ? 'earth' : 'lock-closed'}
-        title={t('links.visibility.public')}
-        subtitle={isPublic ? t('links.editor.publicHint') : t('links.editor.privateHint')}
-        value={isPublic}
-        onValueChange={setIsPublic}
-        className="p-0"
-      />
       <GroupNameSheet
         visible={isCreatingGroup}
         groups={groups}

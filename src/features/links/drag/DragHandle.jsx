@@ -11,11 +11,7 @@ export function DragHandle({ disabled = false, testID }) {
     <View
       testID={testID}
       onStartShouldSetResponder={() => !disabled}
-      onResponderGrant={() => {
-        startDrag();
-        // Blocks the native scroll view from taking over the touch.
-        return true;
-      }}
+      onResponderGrant={startDrag}
       className={twMerge(
         '-me-2 w-11 items-center justify-center self-stretch',
         disabled && 'opacity-40',

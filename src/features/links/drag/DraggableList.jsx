@@ -1,29 +1,32 @@
 import * as Haptics from 'expo-haptics';
-import { useMemo } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { useMemo, useState } from 'react';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useStableCallback } from '@/hooks/useStableCallback';
+
 // Turns off the default fade of the dragged row; DraggableRow raises it with a shadow instead.
 const CELL_ANIMATIONS = { opacity: 1 };
 
-const playImpactHaptic = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-const playSelectionHaptic = () => Haptics.selectionAsync();
+function playSelectionHaptic() {
+  Haptics.selectionAsync();
+}
 
-function createDragProps(isDragging) {
+function createDragProps(isDragging, onDraggingChange) {
   return {
     // The pan activates only during a drag, so it never competes with swipe back or pull to refresh.
     panGesture: Gesture.Pan()
       .manualActivation(true)
       .onTouchesMove((event, stateManager) => {
         'worklet';
-        if (isDragging.get()) stateManager.activate();
+        if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
       }),
     onDragStart: () => {
       'worklet';
       isDragging.set(true);
-      scheduleOnRN(playImpactHaptic);
+      scheduleOnRN(onDraggingChange, true);
     },
     onIndexChange: () => {
       'worklet';
@@ -32,18 +35,35 @@ function createDragProps(isDragging) {
     onDragEnd: () => {
       'worklet';
       isDragging.set(false);
-      scheduleOnRN(playImpactHaptic);
+      scheduleOnRN(onDraggingChange, false);
     },
   };
 }
 
-/** A virtualized list with auto-scroll and haptics, whose rows are dragged by a DragHandle. */
-export function DraggableList(listProps) {
+/**
+ * A virtualized list with auto-scroll and haptics, whose rows are dragged by a DragHandle. A drag
+ * tracks row indexes, so `data` is held constant during it, and `onReorder(data, { from, to })`
+ * receives the data that the indexes refer to.
+ */
+export function DraggableList({ data, onReorder, ...listProps }) {
+  const [drag, setDrag] = useState({ isActive: false, data });
+  const handleDraggingChange = useStableCallback((isActive) => {
+    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    setDrag((current) => ({ isActive, data: isActive ? data : current.data }));
+  });
+  // The list calls the handler that it captured when the drop animation started.
+  const handleReorder = useStableCallback((indexes) => onReorder(drag.data, indexes));
+
   const isDragging = useSharedValue(false);
-  const dragProps = useMemo(() => createDragProps(isDragging), [isDragging]);
+  const dragProps = useMemo(
+    () => createDragProps(isDragging, handleDraggingChange),
+    [handleDraggingChange, isDragging],
+  );
 
   return (
     <ReorderableList
+      data={drag.isActive ? drag.data : data}
+      onReorder={handleReorder}
       shouldUpdateActiveItem
       cellAnimations={CELL_ANIMATIONS}
       {...dragProps}

@@ -1,6 +1,6 @@
 import { buildLibraryRecords } from '@test/fixtures/links';
-import { pressControl } from '@test/linkLibrary';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 import { screen, userEvent, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
@@ -8,7 +8,7 @@ import * as Linking from 'expo-linking';
 jest.mock('expo-clipboard');
 
 const renderEditor = (options) => renderApp('/links/edit', options);
-const enterInput = (text) => userEvent.paste(screen.getByLabelText('Username or link'), text);
+const enterInput = (text) => fillField('Username or link', text);
 const getPreview = () => within(screen.getByLabelText('Preview'));
 
 test('previews the URL and the icon of a typed handle', async () => {
@@ -21,7 +21,7 @@ test('previews the URL and the icon of a typed handle', async () => {
 test('selects the platform of a URL from the clipboard', async () => {
   Clipboard.getStringAsync.mockResolvedValue('https://www.twitch.tv/samplemaker');
   await renderEditor();
-  await pressControl('Paste');
+  await pressButton('Paste');
   expect(screen.getByRole('radio', { name: 'Twitch' })).toBeChecked();
 });
 
@@ -30,7 +30,7 @@ test('opens the link before it is saved, without recording a tap', async () => {
   const { api } = await renderEditor();
   await enterInput('sample.maker');
 
-  await pressControl('Try this link');
+  await pressButton('Try this link');
 
   expect(openUrl).toHaveBeenCalledWith('https://instagram.com/sample.maker');
   expect(api.getRequests('recordLinkTap')).toEqual([]);
@@ -39,7 +39,7 @@ test('opens the link before it is saved, without recording a tap', async () => {
 describe('the platform picker', () => {
   async function searchPlatforms(text) {
     await renderEditor();
-    await pressControl('All platforms');
+    await pressButton('All platforms');
     await userEvent.paste(screen.getByRole('searchbox'), text);
   }
 
@@ -54,13 +54,13 @@ describe('the platform picker', () => {
     ['kofi', 'Ko-fi', 'Username or link', 'email'],
   ])('finds %j and sets the keyboard of %s', async (text, name, label, inputMode) => {
     await searchPlatforms(text);
-    await pressControl(name, 'radio');
+    await pressControl('radio', name);
     expect(screen.getByLabelText(label)).toHaveProp('inputMode', inputMode);
   });
 
   test('offers a custom link for an unknown platform', async () => {
     await searchPlatforms('bandcamp');
-    await pressControl('Add a custom link');
+    await pressButton('Add a custom link');
     expect(screen.getByRole('radio', { name: 'Custom' })).toBeChecked();
   });
 });
@@ -78,7 +78,7 @@ describe('invalid input', () => {
 
   test('is not sent', async () => {
     const { api } = await renderEditor();
-    await pressControl('Save link');
+    await pressButton('Save link');
     expect(screen.getByRole('alert', { name: 'Type or paste your link first.' })).toBeOnTheScreen();
     expect(api.getRequests('createLink')).toEqual([]);
   });
@@ -86,10 +86,10 @@ describe('invalid input', () => {
   test('on another host can be saved as a website', async () => {
     const { api } = await renderEditor();
     await enterInput('https://example.com/shop');
-    await pressControl('Save link');
+    await pressButton('Save link');
 
-    await pressControl('Use as a website');
-    await pressControl('Save link');
+    await pressButton('Use as a website');
+    await pressButton('Save link');
 
     expect(api.records.links).toMatchObject([
       { platform: 'website', url: 'https://example.com/shop' },
@@ -99,7 +99,7 @@ describe('invalid input', () => {
   test('with several links continues in Paste several', async () => {
     await renderEditor();
     await enterInput('x.com/sample github.com/sample');
-    await pressControl('Add them all');
+    await pressButton('Add them all');
     expect(screen.getByRole('button', { name: 'Save 2 links' })).toBeEnabled();
   });
 });
@@ -112,14 +112,14 @@ test('points out a duplicate URL', async () => {
 
 test('suggests the handle that the user has on other platforms', async () => {
   await renderEditor({ records: buildLibraryRecords() });
-  await pressControl('TikTok', 'radio');
-  await pressControl('Use @sample.maker');
+  await pressControl('radio', 'TikTok');
+  await pressButton('Use @sample.maker');
   expect(getPreview().getByText('tiktok.com/@sample.maker')).toBeOnTheScreen();
 });
 
 test('asks before discarding input', async () => {
   await renderEditor();
   await enterInput('sample.maker');
-  await pressControl('Close');
+  await pressButton('Close');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });

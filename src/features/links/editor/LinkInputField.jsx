@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, TextField } from '@/components';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
-import { formatDisplayUrl } from '../formatDisplayUrl';
 import { getInputErrorMessage } from '../getInputErrorMessage';
 import { PasteButton } from '../PasteButton';
 import { getPlatform, isBrand } from '../platforms';
@@ -22,8 +21,7 @@ function getHint(platform, target, t) {
     return t('links.editor.hints.detected', { platform: getPlatform(target.platform).name });
   }
   if (!isBrand(platform)) return t('links.editor.hints.anyUrl');
-  const prefix = formatDisplayUrl(platform.urlTemplate ?? '').replace('{handle}', '');
-  return t(`links.editor.hints.${platform.inputKind}`, { platform: platform.name, prefix });
+  return t(`links.editor.hints.${platform.inputKind}`, { platform: platform.name });
 }
 
 /** The form field `input`. Exactly one of `target` and `errorCode` is set by parsing it. */

@@ -50,7 +50,7 @@ function PlatformSearch({ value, onChange }) {
             platforms={platforms}
             value={value}
             onChange={onChange}
-            className={width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 'w-1/3 px-0' : 'w-1/4 px-0'}
+            className={width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 'w-1/3' : 'w-1/4'}
           />
         </View>
       ) : (
@@ -91,7 +91,7 @@ export function PlatformPicker({ value, onChange }) {
         platforms={platforms}
         value={value}
         onChange={onChange}
-        className="shrink grow"
+        className="min-w-[19%] shrink grow"
       />
       <PlatformTile
         icon={
@@ -102,7 +102,7 @@ export function PlatformPicker({ value, onChange }) {
         label={t('links.picker.all')}
         aria-label={t('links.picker.title')}
         onPress={openSheet}
-        className="shrink grow"
+        className="min-w-[19%] shrink grow"
       />
       <Sheet
         fill

@@ -10,7 +10,7 @@ export function PlatformTile({ icon, label, selected, className, ...touchablePro
       aria-label={label}
       aria-checked={selected}
       className={twMerge(
-        'items-center gap-1 rounded-input px-1.5 pb-1.5 pt-2',
+        'items-center gap-1 rounded-input px-1 pb-1.5 pt-2',
         selected && 'bg-tint',
         className,
       )}

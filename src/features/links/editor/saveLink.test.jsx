@@ -1,34 +1,33 @@
 import { buildLink } from '@test/fixtures/links';
-import { getRowTitles, pressControl, renderLibrary } from '@test/linkLibrary';
+import { getRowTitles, renderLibrary } from '@test/linkLibrary';
 import { renderApp } from '@test/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
-
-const enterText = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
+import { fillField, pressButton, pressControl } from '@test/userActions';
+import { screen } from '@testing-library/react-native';
 
 describe('a new link', () => {
   async function enterNewLink(options) {
     const app = await renderLibrary({ records: {}, ...options });
-    await pressControl('Add link');
-    await enterText('Username or link', '@sample.maker');
+    await pressButton('Add link');
+    await fillField('Username or link', '@sample.maker');
     return app;
   }
 
   test('appears in the library', async () => {
     await enterNewLink();
-    await pressControl('Save link');
+    await pressButton('Save link');
     expect(screen).toHavePathname('/links');
     expect(getRowTitles()).toEqual(['Instagram']);
   });
 
   test('is saved with its title, its visibility and a group created in the editor', async () => {
     const { api } = await enterNewLink();
-    await enterText('Title (optional)', ' Behind the scenes ');
-    await pressControl('Public', 'switch');
-    await pressControl('New group');
-    await enterText('Group name', 'Social');
-    await pressControl('Create group');
+    await fillField('Title (optional)', ' Behind the scenes ');
+    await pressControl('switch', 'Public');
+    await pressButton('New group');
+    await fillField('Group name', 'Social');
+    await pressButton('Create group');
 
-    await pressControl('Save link');
+    await pressButton('Save link');
 
     expect(api.records.links).toMatchObject([
       { title: 'Behind the scenes', isPublic: false, groupId: api.records.linkGroups[0].id },
@@ -37,17 +36,17 @@ describe('a new link', () => {
 
   test('starts in the group from whose menu it was added', async () => {
     await renderLibrary();
-    await pressControl('Options for Work');
-    await pressControl('Add link');
+    await pressButton('Options for Work');
+    await pressButton('Add link');
     expect(screen.getByRole('radio', { name: 'Work' })).toBeChecked();
   });
 
   test('is retried with the same input and ID after a failure', async () => {
     const { api } = await enterNewLink({ errors: { createLink: 'network_error' } });
-    await pressControl('Save link');
+    await pressButton('Save link');
     api.clearError('createLink');
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     const [firstRequest, secondRequest] = api.getRequests('createLink');
     expect(secondRequest).toEqual(firstRequest);
@@ -56,24 +55,24 @@ describe('a new link', () => {
 
   test('keeps the edits made after a save whose response was lost', async () => {
     const { api } = await enterNewLink({ errors: { createLink: 'network_error' } });
-    await pressControl('Save link');
+    await pressButton('Save link');
     api.records.links.push(buildLink({ id: api.getRequests('createLink')[0].body.id }));
     api.clearError('createLink');
 
-    await pressControl('Public', 'switch');
-    await pressControl('Save link');
+    await pressControl('switch', 'Public');
+    await pressButton('Save link');
 
     expect(api.records.links).toMatchObject([{ handle: 'sample.maker', isPublic: false }]);
   });
 
   test('that the server refuses at the limit is saved after subscribing', async () => {
     const { api } = await enterNewLink({ errors: { createLink: 'link_limit_reached' } });
-    await pressControl('Save link');
+    await pressButton('Save link');
     expect(screen).toHavePathname('/paywall');
     api.clearError('createLink');
 
-    await pressControl('Subscribe');
-    await pressControl('Continue');
+    await pressButton('Subscribe');
+    await pressButton('Continue');
 
     expect(getRowTitles()).toEqual(['Instagram']);
   });
@@ -102,15 +101,15 @@ describe('an existing link', () => {
 
   test('sends only the changed fields', async () => {
     const { api } = await renderEditor(whatsAppLink);
-    await enterText('Title (optional)', 'Bookings');
-    await pressControl('Save link');
+    await fillField('Title (optional)', 'Bookings');
+    await pressButton('Save link');
     expect(api.getRequests('updateLink').map(({ body }) => body)).toEqual([{ title: 'Bookings' }]);
   });
 
   test('keeps its handle on another platform', async () => {
     const { api } = await renderEditor(buildLink());
-    await pressControl('TikTok', 'radio');
-    await pressControl('Save link');
+    await pressControl('radio', 'TikTok');
+    await pressButton('Save link');
     expect(api.records.links[0].url).toBe('https://tiktok.com/@sample.maker');
   });
 

@@ -28,6 +28,7 @@ export function GroupNameSheet({ visible, group, groups, onClose, onSaved }) {
     mutation.mutate(buildChange({ id, name }), {
       onSuccess() {
         onClose();
+        renewGroupId();
         onSaved?.({ id, name });
       },
     });

@@ -41,7 +41,7 @@ function GroupOrderRow({ group: { name }, isFirst, isLast, onMove }) {
   );
 }
 
-/** Reorders `groups` by drag or by button. `onReorder` receives the indexes `{ from, to }`. */
+/** Reorders `groups` by drag or by button. `onReorder` is that of DraggableList. */
 export function GroupOrderSheet({ visible, groups, onClose, onReorder }) {
   const { t } = useTranslation();
   return (
@@ -62,7 +62,7 @@ export function GroupOrderSheet({ visible, groups, onClose, onReorder }) {
             group={item}
             isFirst={index === 0}
             isLast={index === groups.length - 1}
-            onMove={(offset) => onReorder({ from: index, to: index + offset })}
+            onMove={(offset) => onReorder(groups, { from: index, to: index + offset })}
           />
         )}
       />

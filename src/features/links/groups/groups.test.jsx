@@ -1,24 +1,19 @@
-import {
-  answerConfirmation,
-  getRow,
-  getRowTitles,
-  pressControl,
-  renderLibrary,
-} from '@test/linkLibrary';
-import { screen, userEvent } from '@testing-library/react-native';
+import { getRow, getRowTitles, renderLibrary } from '@test/linkLibrary';
+import { fillField, pressButton, pressDialogButton } from '@test/userActions';
+import { screen } from '@testing-library/react-native';
 
-const enterName = (name) => userEvent.paste(screen.getByLabelText('Group name'), name);
+const enterName = (name) => fillField('Group name', name);
 const getGroupNames = (api) => api.records.linkGroups.map(({ name }) => name);
 
 async function createGroup(name) {
-  await pressControl('New group');
+  await pressButton('New group');
   await enterName(name);
-  await pressControl('Create group');
+  await pressButton('Create group');
 }
 
 async function runGroupAction(name) {
-  await pressControl('Options for Work');
-  await pressControl(name);
+  await pressButton('Options for Work');
+  await pressButton(name);
 }
 
 test("a header shows the visibility and the summed taps of the group's links", async () => {
@@ -29,7 +24,7 @@ test("a header shows the visibility and the summed taps of the group's links", a
 
 test('a collapsed group stays collapsed after a restart', async () => {
   const { restartApp } = await renderLibrary();
-  await pressControl(/^Social,/);
+  await pressButton(/^Social,/);
 
   await restartApp('/links');
 
@@ -39,7 +34,7 @@ test('a collapsed group stays collapsed after a restart', async () => {
 
 test('collapses all groups at once', async () => {
   await renderLibrary();
-  await pressControl('Collapse');
+  await pressButton('Collapse');
   expect(getRowTitles()).toEqual(['Social', 'Work', 'Ungrouped']);
 });
 
@@ -74,7 +69,7 @@ test('renames a group', async () => {
   expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Work');
 
   await enterName('Clients');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(getRowTitles().slice(3, 5)).toEqual(['Clients', 'Portfolio']);
 });
@@ -82,7 +77,7 @@ test('renames a group', async () => {
 test('reorders the groups', async () => {
   const { api } = await renderLibrary();
   await runGroupAction('Reorder groups');
-  await pressControl('Move Work up');
+  await pressButton('Move Work up');
   expect(getGroupNames(api)).toEqual(['Work', 'Social']);
 });
 
@@ -95,6 +90,6 @@ test('makes all links of a group private', async () => {
 test('deleting a group keeps its links', async () => {
   await renderLibrary();
   await runGroupAction('Delete group');
-  await answerConfirmation('Delete');
+  await pressDialogButton('Delete');
   expect(getRowTitles().slice(3)).toEqual(['Ungrouped', 'Café shop', 'Portfolio', 'Rates']);
 });

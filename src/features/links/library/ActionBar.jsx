@@ -13,7 +13,7 @@ export function ActionBar({ actions, disabled, buttonClassName }) {
           aria-label={title}
           disabled={disabled}
           className={twMerge(
-            'min-w-[20%] grow items-center gap-1 rounded-input px-1.5 py-2.5',
+            'min-w-[22.5%] grow items-center gap-1 rounded-input px-1 py-2.5',
             buttonClassName,
           )}
           {...touchableProps}

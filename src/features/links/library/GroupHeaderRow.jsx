@@ -6,15 +6,6 @@ import { Badge, CardRow, Checkbox, Icon, IconButton, Text, Touchable } from '@/c
 
 const BADGE_TONES = { public: 'success', mixed: 'warning', private: 'neutral', empty: 'neutral' };
 
-/** Returns the props of a GroupHeaderRow that derive from the group's links. */
-export function summarizeLinks(links) {
-  const publicCount = links.filter((link) => link.isPublic).length;
-  const tapCount = links.reduce((sum, link) => sum + link.tapCount, 0);
-  if (links.length === 0) return { visibility: 'empty', tapCount };
-  if (publicCount === 0) return { visibility: 'private', tapCount };
-  return { visibility: publicCount === links.length ? 'public' : 'mixed', tapCount };
-}
-
 /**
  * `isSelected` is undefined outside selection mode, and without `onCollapse` the group stays open.
  * The callbacks must keep their identity.

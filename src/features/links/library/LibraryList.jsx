@@ -8,7 +8,7 @@ import { SCREEN_MARGIN } from '@/theme';
 import { DraggableList } from '../drag/DraggableList';
 import { useCollapsedGroupsStore } from '../groups/useCollapsedGroupsStore';
 import { buildRows } from './buildRows';
-import { GroupHeaderRow, summarizeLinks } from './GroupHeaderRow';
+import { GroupHeaderRow } from './GroupHeaderRow';
 import { LibraryLinkRow } from './LibraryLinkRow';
 
 // In screen heights. The default of 21 would keep about 200 animated rows mounted.
@@ -16,10 +16,10 @@ const WINDOW_SIZE = 5;
 
 const getRowKey = (row) => row.key;
 
-/** The groups and links of `library`. While `isFiltered`, groups are open and links cannot move. */
+/** The groups and links of `library`. With `searchResults`, groups are open and links cannot move. */
 export function LibraryList({
   library,
-  isFiltered,
+  searchResults,
   selection: { selectedIds, setSelected },
   actions,
   onOpenSheet,
@@ -31,26 +31,25 @@ export function LibraryList({
   const refreshControl = useRefreshControl(onRefresh);
   const { collapsedGroupIds, setCollapsed } = useCollapsedGroupsStore();
   const rows = useMemo(
-    () => buildRows(library, isFiltered ? [] : collapsedGroupIds),
-    [collapsedGroupIds, isFiltered, library],
+    () => buildRows(library, collapsedGroupIds, searchResults),
+    [collapsedGroupIds, library, searchResults],
   );
-  const canMove = !isOffline && !isFiltered && !selectedIds;
+  const canMove = !isOffline && !searchResults && !selectedIds;
 
   const togglePin = useStableCallback(actions.togglePin);
   const openLinkMenu = useStableCallback((link) =>
     onOpenSheet({ name: 'linkMenu', linkId: link.id }),
   );
   const openGroupMenu = useStableCallback((groupId) => onOpenSheet({ name: 'groupMenu', groupId }));
-  const moveLink = useStableCallback((indexes) => actions.moveLink(rows, indexes));
   const moveLinkByOffset = useStableCallback((link, offset) => {
     const from = rows.findIndex((row) => row.key === link.id);
-    moveLink({ from, to: from + offset });
+    actions.moveLink(rows, { from, to: from + offset });
   });
   const selectGroup = useStableCallback((groupId, isSelected) =>
     setSelected(rows.find((row) => row.groupId === groupId).links, isSelected),
   );
 
-  function renderHeader({ groupId, name, links, isCollapsed }) {
+  function renderHeader({ groupId, name, links, visibility, tapCount, isCollapsed }) {
     const isSelected = selectedIds
       ? links.length > 0 && links.every(({ id }) => selectedIds.has(id))
       : undefined;
@@ -58,11 +57,12 @@ export function LibraryList({
       <GroupHeaderRow
         groupId={groupId}
         name={name}
-        {...summarizeLinks(links)}
+        visibility={visibility}
+        tapCount={tapCount}
         isCollapsed={isCollapsed}
         isSelected={isSelected}
         isOffline={isOffline}
-        onCollapse={isFiltered ? undefined : setCollapsed}
+        onCollapse={searchResults ? undefined : setCollapsed}
         onOpenMenu={openGroupMenu}
         onSelect={selectGroup}
       />
@@ -94,7 +94,7 @@ export function LibraryList({
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      onReorder={moveLink}
+      onReorder={actions.moveLink}
       windowSize={WINDOW_SIZE}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

@@ -11,13 +11,14 @@ import { LinkMenu } from './LinkMenu';
 
 /**
  * The library's sheets. `sheet` is null, or has the `name` of the visible one and its subject: a
- * `linkId`, a `groupId`, or the `links` to move. `visibleLinks` are those that match the search.
+ * `linkId`, a `groupId`, or the `links` to move.
  */
-export function LibrarySheets({ sheet, onChange, groups, visibleLinks, actions, selection }) {
+export function LibrarySheets({ sheet, onChange, library, actions, selection }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { groups } = library;
   const { name, linkId, groupId, links } = sheet ?? {};
-  const link = linkId && visibleLinks.find(({ id }) => id === linkId);
+  const link = linkId && library.links.find(({ id }) => id === linkId);
   const closeSheet = () => onChange(null);
 
   function moveLinks(group) {
@@ -47,7 +48,7 @@ export function LibrarySheets({ sheet, onChange, groups, visibleLinks, actions, 
         visible={name === 'groupMenu'}
         groupId={groupId}
         groups={groups}
-        links={visibleLinks}
+        links={library.links}
         actions={actions}
         onClose={closeSheet}
         onOpenSheet={onChange}
@@ -63,7 +64,7 @@ export function LibrarySheets({ sheet, onChange, groups, visibleLinks, actions, 
         visible={name === 'groupOrder'}
         groups={groups}
         onClose={closeSheet}
-        onReorder={(indexes) => actions.moveGroup(groups, indexes)}
+        onReorder={actions.moveGroup}
       />
     </>
   );

@@ -36,7 +36,6 @@ export function LinkLibraryScreen() {
   const { searchText, setSearchText, results } = useLinkSearch(library);
   const [sheet, setSheet] = useState(null);
 
-  const visibleLibrary = results ?? library;
   const selectedLinks = selection.selectedIds && getSelectedLinks(library, selection.selectedIds);
   const isEmpty = library.links.length === 0 && library.groups.length === 0;
   const isSearchOpen = searchText !== null && !isEmpty;
@@ -68,7 +67,7 @@ export function LinkLibraryScreen() {
           <SelectionHeader
             selection={selection}
             selectedCount={selectedLinks.length}
-            visibleLinks={visibleLibrary.links}
+            visibleLinks={results ?? library.links}
           />
         ) : (
           <LibraryHeader
@@ -101,15 +100,15 @@ export function LinkLibraryScreen() {
       <QueryView query={query} stateClassName="px-4 pb-2 pt-1">
         {() => (
           <LibraryList
-            library={visibleLibrary}
-            isFiltered={results !== null}
+            library={library}
+            searchResults={results}
             selection={selection}
             actions={actions}
             onOpenSheet={setSheet}
             onRefresh={query.refetch}
             ListHeaderComponent={
               // A group header has its own top margin.
-              <View className={visibleLibrary.groups.length === 0 ? 'pb-3' : 'pb-0'}>
+              <View className={library.groups.length === 0 ? 'pb-3' : 'pb-0'}>
                 {renderListHeader()}
               </View>
             }
@@ -131,8 +130,7 @@ export function LinkLibraryScreen() {
       <LibrarySheets
         sheet={sheet}
         onChange={setSheet}
-        groups={library.groups}
-        visibleLinks={visibleLibrary.links}
+        library={library}
         actions={actions}
         selection={selection}
       />

@@ -1,6 +1,7 @@
 import { buildLinks } from '@test/fixtures/links';
-import { getRow, getRowTitles, pressControl, renderLibrary } from '@test/linkLibrary';
+import { getRow, getRowTitles, renderLibrary } from '@test/linkLibrary';
 import { advanceTime } from '@test/renderApp';
+import { fillField, pressButton } from '@test/userActions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 describe('an empty library', () => {
@@ -8,7 +9,7 @@ describe('an empty library', () => {
     await renderLibrary({ records: {} });
     expect(screen.getByRole('heading', { name: 'Add your first link' })).toBeOnTheScreen();
 
-    await pressControl('Add link');
+    await pressButton('Add link');
 
     expect(screen).toHavePathname('/links/edit');
   });
@@ -22,23 +23,23 @@ describe('the free limit', () => {
 
   test('makes Add open the paywall', async () => {
     await renderLibrary({ records: { links: buildLinks(10) } });
-    await pressControl('Add');
+    await pressButton('Add');
     expect(screen).toHavePathnameWithParams('/paywall?reason=links');
   });
 
   test('does not apply on Pro', async () => {
     await renderLibrary({ user: { plan: 'pro' }, records: { links: buildLinks(10) } });
-    await pressControl('Add');
+    await pressButton('Add');
     expect(screen).toHavePathname('/links/edit');
   });
 
   test('leaves links editable after Pro has lapsed', async () => {
     const { api } = await renderLibrary({ records: { links: buildLinks(12) } });
 
-    await pressControl(/^Link 1,/);
-    await pressControl('Edit');
-    await userEvent.paste(screen.getByLabelText('Title (optional)'), 'Prints');
-    await pressControl('Save link');
+    await pressButton(/^Link 1,/);
+    await pressButton('Edit');
+    await fillField('Title (optional)', 'Prints');
+    await pressButton('Save link');
 
     expect(api.records.links[0].title).toBe('Prints');
   });
@@ -46,7 +47,7 @@ describe('the free limit', () => {
 
 describe('search', () => {
   async function searchLinks(text) {
-    await pressControl('Search');
+    await pressButton('Search');
     await userEvent.paste(screen.getByRole('searchbox'), text);
   }
 
@@ -63,9 +64,15 @@ describe('search', () => {
 
   test('finds a link in a collapsed group', async () => {
     await renderLibrary();
-    await pressControl(/^Work,/);
+    await pressButton(/^Work,/);
     await searchLinks('rates');
     expect(getRowTitles()).toEqual(['Work', 'Rates']);
+  });
+
+  test('keeps the badge of the whole group', async () => {
+    await renderLibrary();
+    await searchLinks('rates');
+    expect(getRow('Work')).toHaveAccessibleName('Work, Mixed, 1 tap');
   });
 
   test('offers to clear a search without results', async () => {
@@ -73,7 +80,7 @@ describe('search', () => {
     await searchLinks('podcast');
     expect(getRowTitles()).toEqual([]);
 
-    await pressControl('Clear search');
+    await pressButton('Clear search');
 
     expect(getRowTitles()).toHaveLength(8);
   });
@@ -98,7 +105,7 @@ describe('after a cold start without a connection', () => {
   });
 
   test('a link can be shown as a QR code but not edited', async () => {
-    await pressControl(/^Showreel,/);
+    await pressButton(/^Showreel,/);
     expect(screen.getByRole('button', { name: 'QR code' })).toBeEnabled();
     expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
   });
@@ -110,7 +117,7 @@ test('a load that times out after 15 s offers Retry', async () => {
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
 
   await resumeRequests();
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(getRow('Showreel')).toBeOnTheScreen();
 });

@@ -1,10 +1,5 @@
-import {
-  answerConfirmation,
-  getRow,
-  getRowTitles,
-  pressControl,
-  renderLibrary,
-} from '@test/linkLibrary';
+import { getRow, getRowTitles, renderLibrary } from '@test/linkLibrary';
+import { pressButton, pressControl, pressDialogButton } from '@test/userActions';
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
@@ -17,8 +12,8 @@ jest.mock('expo-haptics');
 const SHOWREEL_URL = 'https://youtube.com/@sample.maker';
 
 async function runMenuAction(name) {
-  await pressControl(/^Showreel,/);
-  await pressControl(name);
+  await pressButton(/^Showreel,/);
+  await pressButton(name);
 }
 
 test('pins a link, with a haptic, before the server responds', async () => {
@@ -37,7 +32,7 @@ test('makes a link private before the server responds', async () => {
 test('moves a link to the end of another group', async () => {
   await renderLibrary();
   await runMenuAction('Move to group');
-  await pressControl('Work', 'radio');
+  await pressControl('radio', 'Work');
   expect(getRowTitles().slice(2, 6)).toEqual(['Work', 'Portfolio', 'Rates', 'Showreel']);
 });
 
@@ -64,7 +59,7 @@ test('shows the URL as a QR code', async () => {
 test('deletes a link after confirmation', async () => {
   const { api } = await renderLibrary();
   await runMenuAction('Delete');
-  await answerConfirmation('Delete');
+  await pressDialogButton('Delete');
   expect(getRowTitles()).not.toContain('Showreel');
   expect(api.records.links).toHaveLength(4);
 });
@@ -72,6 +67,6 @@ test('deletes a link after confirmation', async () => {
 test('keeps a link when the confirmation is cancelled', async () => {
   const { api } = await renderLibrary();
   await runMenuAction('Delete');
-  await answerConfirmation('Cancel');
+  await pressDialogButton('Cancel');
   expect(api.getRequests('deleteLinks')).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { buildLinkGroup, buildLinks } from '@test/fixtures/links';
-import { getRowTitles, pressControl, renderLibrary } from '@test/linkLibrary';
+import { getRowTitles, renderLibrary } from '@test/linkLibrary';
 
 import { LinkListRow } from '../LinkListRow';
 
@@ -24,7 +24,7 @@ test('a pin toggle renders only the row of that link', async () => {
   const { api } = await renderLargeLibrary();
   LinkListRow.mockClear();
 
-  await pressControl('Pin Link 3');
+  await pressButton('Pin Link 3');
 
   const renderedTitles = new Set(LinkListRow.mock.calls.map(([{ link }]) => link.title));
   expect(api.records.links[2].pinned).toBe(true);

@@ -1,22 +1,27 @@
 import { buildLink } from '@test/fixtures/links';
 import {
+  dragRow,
   dropRow,
   getRow,
   getRowTitles,
+  liftRow,
   moveRow,
-  pressControl,
   renderLibrary,
 } from '@test/linkLibrary';
 import { advanceTime } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 import { screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
+
+jest.mock('expo-haptics');
 
 // The initial rows are: Social, Showreel, Instagram, Work, Portfolio, Rates, Ungrouped, Café shop.
 const getFirstTitles = (count) => getRowTitles().slice(0, count);
 
 test('a dropped link moves before the server responds', async () => {
   await renderLibrary({ paused: ['reorderLinks'] });
-  await dropRow(1, 2);
+  await dragRow(1, 2);
   expect(getFirstTitles(3)).toEqual(['Social', 'Instagram', 'Showreel']);
 });
 
@@ -24,7 +29,7 @@ test("a drop in another group saves that group's order in one request", async ()
   const { api } = await renderLibrary();
   const [showreel, , portfolio, rates] = api.records.links;
 
-  await dropRow(1, 4);
+  await dragRow(1, 4);
 
   const links = [portfolio, showreel, rates].map(({ id }) => ({ id, groupId: rates.groupId }));
   expect(api.getRequests('reorderLinks').map(({ body }) => body)).toEqual([{ links }]);
@@ -32,26 +37,44 @@ test("a drop in another group saves that group's order in one request", async ()
 
 test('a link dropped above the first header becomes the first link of that group', async () => {
   await renderLibrary();
-  await dropRow(5, 0);
+  await dragRow(5, 0);
   expect(getFirstTitles(3)).toEqual(['Social', 'Rates', 'Showreel']);
 });
 
 test('a link dropped under a collapsed group becomes its last link', async () => {
   await renderLibrary();
-  await pressControl(/^Work,/);
+  await pressButton(/^Work,/);
 
-  await dropRow(1, 3);
+  await dragRow(1, 3);
   expect(screen.getByText('Moved to Work')).toBeOnTheScreen();
 
-  await pressControl(/^Work,/);
+  await pressButton(/^Work,/);
   expect(getRowTitles().slice(2, 6)).toEqual(['Work', 'Portfolio', 'Rates', 'Showreel']);
 });
 
 test('a link that another device added during a move appears', async () => {
   const { api } = await renderLibrary();
   api.records.links.push(buildLink({ title: 'Remote', groupId: api.records.linkGroups[0].id }));
-  await dropRow(1, 2);
+  await dragRow(1, 2);
   expect(getFirstTitles(4)).toEqual(['Social', 'Instagram', 'Showreel', 'Remote']);
+});
+
+test('a refetch during a drag does not change which link moves', async () => {
+  const { api, queryClient } = await renderLibrary();
+  await liftRow(1);
+  api.records.links.unshift(buildLink({ title: 'Remote', groupId: api.records.linkGroups[0].id }));
+  queryClient.invalidateQueries();
+  await advanceTime(10);
+
+  await dropRow(1, 2);
+
+  expect(getFirstTitles(4)).toEqual(['Social', 'Remote', 'Instagram', 'Showreel']);
+});
+
+test('lifting and dropping a link each play a haptic', async () => {
+  await renderLibrary();
+  await dragRow(1, 2);
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(2);
 });
 
 describe('a screen reader', () => {
@@ -80,18 +103,18 @@ describe('a screen reader', () => {
 describe('a failed move', () => {
   test('restores the order and says so', async () => {
     await renderLibrary({ errors: { reorderLinks: 'internal_error' } });
-    await dropRow(1, 2);
+    await dragRow(1, 2);
     expect(getFirstTitles(3)).toEqual(['Social', 'Showreel', 'Instagram']);
     expect(screen.getByText(/^The previous order was restored/)).toBeOnTheScreen();
   });
 
   test('can be retried after a timeout', async () => {
     const { api } = await renderLibrary({ paused: ['reorderLinks'] });
-    await dropRow(1, 2);
+    await dragRow(1, 2);
     await advanceTime(15_100);
 
     api.pause('reorderLinks')();
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(api.getRequests('reorderLinks')).toHaveLength(2);
     expect(getFirstTitles(3)).toEqual(['Social', 'Instagram', 'Showreel']);

@@ -1,16 +1,11 @@
-import {
-  answerConfirmation,
-  getRow,
-  getRowTitles,
-  pressControl,
-  renderLibrary,
-} from '@test/linkLibrary';
+import { getRow, getRowTitles, renderLibrary } from '@test/linkLibrary';
+import { fillField, pressButton, pressControl, pressDialogButton } from '@test/userActions';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 async function selectTwoLinks() {
   await userEvent.longPress(getRow('Portfolio'));
-  await pressControl(/^Showreel,/, 'checkbox');
+  await pressControl('checkbox', /^Showreel,/);
 }
 
 test('a long press starts a selection', async () => {
@@ -24,7 +19,7 @@ test('changes the visibility of the selected links in one request', async () => 
   const [showreel, , portfolio] = api.records.links;
   await selectTwoLinks();
 
-  await pressControl('Make private');
+  await pressButton('Make private');
 
   expect(api.getRequests('updateLinks').map(({ body }) => body)).toEqual([
     { ids: [showreel.id, portfolio.id], isPublic: false },
@@ -35,33 +30,33 @@ test('moves the selected links into a new group in their library order', async (
   await renderLibrary();
   await selectTwoLinks();
 
-  await pressControl('Move');
-  await pressControl('New group');
-  await userEvent.paste(screen.getByLabelText('Group name'), 'Best');
-  await pressControl('Create group');
+  await pressButton('Move');
+  await pressButton('New group');
+  await fillField('Group name', 'Best');
+  await pressButton('Create group');
 
   expect(getRowTitles().slice(4, 7)).toEqual(['Best', 'Showreel', 'Portfolio']);
 });
 
 test('deletes the links of a selected group after confirming their number', async () => {
   const { api } = await renderLibrary();
-  await pressControl('Select');
-  await pressControl('Select all in Social', 'checkbox');
+  await pressButton('Select');
+  await pressControl('checkbox', 'Select all in Social');
 
-  await pressControl('Delete');
+  await pressButton('Delete');
   expect(screen.getByText('Delete 2 links?')).toBeOnTheScreen();
-  await answerConfirmation('Delete');
+  await pressDialogButton('Delete');
 
   expect(api.records.links.map(({ title }) => title)).toEqual(['Portfolio', 'Rates', 'Café shop']);
 });
 
 test('Select all takes only the search results', async () => {
   await renderLibrary();
-  await pressControl('Search');
+  await pressButton('Search');
   await userEvent.paste(screen.getByRole('searchbox'), 'example.com');
 
-  await pressControl('Select');
-  await pressControl('Select all');
+  await pressButton('Select');
+  await pressButton('Select all');
 
   expect(screen.getByRole('heading', { name: '3 selected' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { dropRow, getRowTitles, pressControl, renderLibrary } from '@test/linkLibrary';
+import { dragRow, getRowTitles, renderLibrary } from '@test/linkLibrary';
 import { advanceTime } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 import { screen } from '@testing-library/react-native';
 
 const getPinButton = (title) => screen.getByRole('button', { name: `Pin ${title}` });
@@ -10,8 +11,8 @@ test('a failed change does not undo a later change that is still pending', async
     errors: { reorderLinks: 'internal_error' },
   });
   api.pause('updateLink');
-  await dropRow(1, 2);
-  await pressControl('Pin Showreel');
+  await dragRow(1, 2);
+  await pressButton('Pin Showreel');
 
   await resumeRequests();
   await advanceTime(10);
@@ -23,8 +24,8 @@ test('a failed change does not undo a later change that is still pending', async
 test('the response to a change does not undo a later change that is still pending', async () => {
   const { api, resumeRequests } = await renderLibrary({ paused: ['reorderLinks'] });
   api.pause('updateLink');
-  await dropRow(1, 2);
-  await pressControl('Pin Showreel');
+  await dragRow(1, 2);
+  await pressButton('Pin Showreel');
 
   await resumeRequests();
   await advanceTime(10);
@@ -39,8 +40,8 @@ test('overlapping changes that all fail restore the library without a refetch', 
     errors: { updateLink: 'network_error' },
   });
   api.setError('getLinkLibrary', 'network_error');
-  await pressControl('Pin Showreel');
-  await pressControl('Pin Rates');
+  await pressButton('Pin Showreel');
+  await pressButton('Pin Rates');
 
   await resumeRequests();
   await advanceTime(10);
@@ -52,8 +53,8 @@ test('overlapping changes that all fail restore the library without a refetch', 
 test('changes reach the server one at a time, in order', async () => {
   const { api, resumeRequests } = await renderLibrary({ paused: ['updateLink'] });
   const getSentValues = () => api.getRequests('updateLink').map(({ body }) => body.pinned);
-  await pressControl('Pin Showreel');
-  await pressControl('Pin Showreel');
+  await pressButton('Pin Showreel');
+  await pressButton('Pin Showreel');
   expect(getSentValues()).toEqual([true]);
 
   await resumeRequests();
@@ -63,7 +64,7 @@ test('changes reach the server one at a time, in order', async () => {
 
 test('an unconfirmed change is not stored in the offline cache', async () => {
   const { restartApp } = await renderLibrary({ paused: ['updateLink'] });
-  await pressControl('Pin Showreel');
+  await pressButton('Pin Showreel');
 
   await restartApp('/links', { isOffline: true });
 

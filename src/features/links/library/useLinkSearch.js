@@ -30,7 +30,7 @@ function parseSearchTerms(searchText) {
 
 /**
  * Searches a library by title, platform, URL and group name. `searchText` is null while the search
- * field is closed. `results` is the matching part of the library, or null without a search term.
+ * field is closed. `results` is the matching links, or null without a search term.
  */
 export function useLinkSearch(library) {
   const { t } = useTranslation();
@@ -42,11 +42,9 @@ export function useLinkSearch(library) {
   const results = useMemo(() => {
     const terms = parseSearchTerms(deferredText ?? '');
     if (terms.length === 0) return null;
-    const links = library.links.filter((link, index) =>
+    return library.links.filter((link, index) =>
       terms.every((term) => searchIndex[index].includes(term)),
     );
-    const groupIds = new Set(links.map(({ groupId }) => groupId));
-    return { groups: library.groups.filter(({ id }) => groupIds.has(id)), links };
   }, [deferredText, library, searchIndex]);
 
   return { searchText, setSearchText, results };

@@ -1,20 +1,20 @@
 import { buildLibraryRecords, buildLink, buildLinks } from '@test/fixtures/links';
-import { pressControl } from '@test/linkLibrary';
 import { renderApp } from '@test/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '@test/userActions';
+import { screen } from '@testing-library/react-native';
 
 const TEXT = 'Instagram: @sample.maker\nhttps://github.com/sample\nPrints - example.org/shop';
 
 async function pasteText(text, options) {
   const app = await renderApp('/links/paste', options);
-  await userEvent.paste(screen.getByLabelText('Text with links'), text);
+  await fillField('Text with links', text);
   return app;
 }
 
 test('saves the detected links in one request', async () => {
   const { api } = await pasteText(TEXT);
 
-  await pressControl('Save 3 links');
+  await pressButton('Save 3 links');
 
   expect(api.getRequests('createLinks')).toHaveLength(1);
   expect(api.records.links).toMatchObject([
@@ -26,10 +26,10 @@ test('saves the detected links in one request', async () => {
 
 test('applies the chosen group and visibility', async () => {
   const { api } = await pasteText('github.com/sample', { records: buildLibraryRecords() });
-  await pressControl('Work', 'radio');
-  await pressControl('Public', 'switch');
+  await pressControl('radio', 'Work');
+  await pressControl('switch', 'Public');
 
-  await pressControl('Save 1 link');
+  await pressButton('Save 1 link');
 
   const groupId = api.records.linkGroups[1].id;
   expect(api.records.links.at(-1)).toMatchObject({ platform: 'github', groupId, isPublic: false });
@@ -37,11 +37,11 @@ test('applies the chosen group and visibility', async () => {
 
 test('saves a title that was edited in the review', async () => {
   const { api } = await pasteText('github.com/sample');
-  await pressControl('Edit title of GitHub');
-  await userEvent.paste(screen.getByLabelText('Title (optional)'), 'Code');
-  await pressControl('Done');
+  await pressButton('Edit title of GitHub');
+  await fillField('Title (optional)', 'Code');
+  await pressButton('Done');
 
-  await pressControl('Save 1 link');
+  await pressButton('Save 1 link');
 
   expect(api.records.links[0].title).toBe('Code');
 });
@@ -65,10 +65,10 @@ test('refuses more than 100 links', async () => {
 
 test('retries with the same IDs after a failure', async () => {
   const { api } = await pasteText(TEXT, { errors: { createLinks: 'network_error' } });
-  await pressControl('Save 3 links');
+  await pressButton('Save 3 links');
   api.clearError('createLinks');
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   const expectedIds = api.getRequests('createLinks')[0].body.links.map(({ id }) => id);
   expect(api.records.links.map(({ id }) => id)).toEqual(expectedIds);
@@ -81,9 +81,9 @@ describe('with more links than the free plan allows', () => {
     const { api } = await pasteText(TEXT, options);
     expect(screen.getByText(/has room for 2 more links/)).toBeOnTheScreen();
 
-    await pressControl(/Instagram/, 'checkbox');
-    await pressControl(/Prints/, 'checkbox');
-    await pressControl('Save 2 links');
+    await pressControl('checkbox', /Instagram/);
+    await pressControl('checkbox', /Prints/);
+    await pressButton('Save 2 links');
 
     expect(api.records.links.slice(8).map(({ platform }) => platform)).toEqual([
       'github',
@@ -93,7 +93,7 @@ describe('with more links than the free plan allows', () => {
 
   test('does not save a selection that exceeds the limit', async () => {
     await pasteText(TEXT, options);
-    await pressControl(/Prints/, 'checkbox');
+    await pressControl('checkbox', /Prints/);
     expect(screen.getByRole('alert', { name: /^Deselect 1 link/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save 3 links' })).toBeDisabled();
   });

@@ -28,7 +28,7 @@ const LINE_PREFIX_PATTERN = /^(?:[^\p{L}\p{N}@]|\d{1,3}[.)]\s)+/u;
 const TRAILING_SEPARATOR_PATTERN = /[\s:|,;=<>→"*[\](\p{Pd}]{1,40}$/u;
 // "Instagram: name", "Instagram - name", "IG @name", "WhatsApp +1 202 555 0123" or two cells.
 const NAMED_ENTRY_PATTERN =
-  /^([a-z-]{1,12})(?:["* ]{0,3}[:|=\t]|"?[,;](?=\S)| \p{Pd} | (?=[@+]))[\s"*]*([^"|]+)/iu;
+  /^([a-z-]{1,12})(?:["*\s]{0,3}[:|=\t]|"?[,;](?=\S)| \p{Pd} | (?=[@+]))[\s"*]*([^"|]+)/iu;
 // A mention, a phone number or a single word. Several words are prose.
 const HANDLE_PATTERN = /^@\S*[^\s.,;!]|^[+(\p{Nd}]\P{L}*\p{Nd}$|^\S+$/u;
 const MENTION_PATTERN = /^@\S+$/;

@@ -26,6 +26,7 @@ test.each([
   ['Instagram: sample.studio', 'https://instagram.com/sample.studio'],
   ['📸 IG @sample.maker (main account)', 'https://instagram.com/sample.maker'],
   ['TikTok – sample.maker', 'https://tiktok.com/@sample.maker'],
+  ['TikTok\u00A0: @sample.maker', 'https://tiktok.com/@sample.maker'],
   ['Ko-fi\tsamplemaker', 'https://ko-fi.com/samplemaker'],
   ['WhatsApp: +1 (202) 555-0123', 'https://wa.me/12025550123'],
   ['sample.substack.com', 'https://sample.substack.com/'],
