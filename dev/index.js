@@ -8,6 +8,7 @@ import { registerApp } from '@/runtime/registerApp';
 import { selectSubject } from './AccountChooser';
 import { createFakeAuth } from './auth.fake';
 import { billing } from './BillingDialog';
+import { enableBrowserDragging } from './enableBrowserDragging';
 import { createFakePush } from './push.fake';
 import { RootWrapper } from './RootWrapper';
 
@@ -21,6 +22,8 @@ const platformServices =
   Platform.OS === 'web'
     ? require('./browserServices').browserServices
     : require('@/services/deviceServices').deviceServices;
+
+if (Platform.OS === 'web') enableBrowserDragging();
 
 registerApp({
   ...platformServices,
