@@ -6,13 +6,15 @@ import { Platform } from 'react-native';
 
 import { Button, FormTextField, Sheet, useToast } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { FONT_FAMILIES } from '@/theme';
 import { normalizeShortId, parseShortId } from '@/utils/parseShortId';
 
 import { openProfile } from './openProfile';
 import { useOfflineScanStore } from './useOfflineScanStore';
 import { useProfileOutcome } from './useProfileOutcome';
 
-const EXAMPLE_SHORT_ID = 'ABCD 2345';
+const PLACEHOLDER = '–––– ––––';
+const INPUT_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 19, letterSpacing: 2 };
 // Both types show Latin letters, whatever the keyboard's language is.
 const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
 
@@ -83,7 +85,8 @@ export function AddByIdSheet({ visible, onClose }) {
         rules={{ validate: validateInput }}
         label={t('network.addById.label')}
         hint={isOffline ? t('network.addById.offlineHint') : t('network.addById.hint')}
-        placeholder={EXAMPLE_SHORT_ID}
+        placeholder={PLACEHOLDER}
+        style={INPUT_STYLE}
         ltr
         autoFocus
         autoCapitalize="characters"

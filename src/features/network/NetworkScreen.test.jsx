@@ -107,7 +107,7 @@ describe('Added me', () => {
 
     await userEvent.press(await findAddBackButton());
 
-    expect(await screen.findByText('Contact')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Contact')).toBeOnTheScreen();
   });
 
   it('shows a user who was added back in the cached Contacts', async () => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Badge, Button, IconButton, IconCircle, UserRow } from '@/components';
+import { Button, IconButton, IconCircle, UserRow } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
@@ -11,16 +11,18 @@ import { useContactMutations } from './useContactMutations';
 // Below this width, in points at 100% text size, a labeled control leaves no room for the name.
 const LABELED_CONTROL_MIN_WIDTH = 360;
 
-function AddContactButton({ user, source, title, isCompact }) {
+function AddContactButton({ user, source, title }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { addContact } = useContactMutations();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < LABELED_CONTROL_MIN_WIDTH;
   const label = t('network.actionForUser', { action: title, name: user.displayName });
   const buttonProps = {
     loading: addContact.isPending,
     disabled: isOffline,
     onPress: () => addContact.mutate({ user, source }),
-    className: 'me-1',
+    className: isCompact ? 'me-1' : 'me-1 min-w-16',
   };
 
   return isCompact ? (
@@ -30,15 +32,13 @@ function AddContactButton({ user, source, title, isCompact }) {
   );
 }
 
-function ContactMark({ isCompact }) {
+function ContactMark() {
   const { t } = useTranslation();
 
-  return isCompact ? (
-    <View role="img" aria-label={t('network.contact')} className="pe-0.5">
+  return (
+    <View role="img" aria-label={t('network.contact')} className="pe-[3px]">
       <IconCircle icon="checkmark" tone="success" />
     </View>
-  ) : (
-    <Badge icon="checkmark" tone="success" label={t('network.contact')} />
   );
 }
 
@@ -48,26 +48,18 @@ function ContactMark({ isCompact }) {
  */
 export function NetworkUserRow({ user, source = 'id', addTitle }) {
   const { formatRelativeTime } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < LABELED_CONTROL_MIN_WIDTH;
 
   return (
     <UserRow
       user={user}
       detail={user.occurredAt && formatRelativeTime(user.occurredAt)}
       onPress={() => openProfile(user.shortId, source)}
-      trailing={addTitle && user.isContact && <ContactMark isCompact={isCompact} />}
+      trailing={addTitle && user.isContact && <ContactMark />}
       accessory={
         addTitle &&
         !user.isContact && (
           // The key keeps a pending request from showing on the next user of a recycled row.
-          <AddContactButton
-            key={user.shortId}
-            user={user}
-            source={source}
-            title={addTitle}
-            isCompact={isCompact}
-          />
+          <AddContactButton key={user.shortId} user={user} source={source} title={addTitle} />
         )
       }
     />

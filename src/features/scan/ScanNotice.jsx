@@ -22,7 +22,7 @@ export function ScanNotice({ notice: { kind, shortId } }) {
   useAnnouncement(message);
 
   return (
-    <ThemeScope name="light">
+    <ThemeScope name="light" className="max-w-full">
       <View className={twMerge('flex-row items-center gap-2 rounded-3xl px-4 py-2.5', className)}>
         <Icon name={icon} size={18} tone={tone} />
         <Text role="alert" weight="semibold" tone={tone} className="shrink">

@@ -1,39 +1,33 @@
 import { CameraView } from 'expo-camera';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Screen, ScreenHeader, Text } from '@/components';
-import { useColors } from '@/theme';
 
 import { ScanNotice } from './ScanNotice';
 import { useProfileScanner } from './useProfileScanner';
-import { ViewfinderFrame } from './ViewfinderFrame';
+import { ViewfinderMask } from './ViewfinderMask';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
 /** The camera with its controls. It stays dark without `hasPermission`. */
 export function Viewfinder({ hasPermission, isPaused, onMountError, onTypeId }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const { scrim } = useColors();
   const isFocused = useIsFocused();
   const { notice, handleScan } = useProfileScanner();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  // Darkens the image behind the header and the labels, which are white.
-  const scrimColors = [scrim, 'transparent', 'transparent', scrim];
 
   return (
     <Screen
+      scroll={false}
       background="camera"
       offlineMessage={t('scan.offline')}
       backdrop={
-        // Unmounting releases the camera and the torch while another screen is open.
-        hasPermission &&
-        isFocused && (
-          <>
+        <>
+          {/* Unmounting releases the camera and the torch while another screen is open. */}
+          {hasPermission && isFocused && (
             <CameraView
               barcodeScannerSettings={SCANNER_SETTINGS}
               enableTorch={isTorchOn}
@@ -41,13 +35,20 @@ export function Viewfinder({ hasPermission, isPaused, onMountError, onTypeId }) 
               onMountError={onMountError}
               style={StyleSheet.absoluteFill}
             />
-            <LinearGradient
-              colors={scrimColors}
-              locations={[0.08, 0.26, 0.52, 0.66]}
-              style={StyleSheet.absoluteFill}
-            />
-          </>
-        )
+          )}
+          <ViewfinderMask>
+            <Text
+              variant="section"
+              weight="regular"
+              tone="onDark"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
+              {t('scan.hint')}
+            </Text>
+            {notice && <ScanNotice notice={notice} />}
+          </ViewfinderMask>
+        </>
       }
       header={
         <ScreenHeader
@@ -66,21 +67,15 @@ export function Viewfinder({ hasPermission, isPaused, onMountError, onTypeId }) 
           }
         />
       }
-    >
-      <View className="grow items-center justify-center gap-5 pt-8">
-        <ViewfinderFrame size={Math.min(width * 0.69, height * 0.36)} />
-        <Text variant="section" weight="regular" tone="onDark" align="center">
-          {t('scan.hint')}
-        </Text>
-        <View className="min-h-11 max-w-full">{notice && <ScanNotice notice={notice} />}</View>
-      </View>
-      <Button
-        variant="onDark"
-        size="large"
-        icon="keypad"
-        title={t('scan.typeId')}
-        onPress={onTypeId}
-      />
-    </Screen>
+      footer={
+        <Button
+          variant="onDark"
+          size="large"
+          icon="keypad"
+          title={t('scan.typeId')}
+          onPress={onTypeId}
+        />
+      }
+    />
   );
 }

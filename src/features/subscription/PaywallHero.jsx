@@ -3,20 +3,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientBackground, IconCircle, Logo, ScreenHeader, Text } from '@/components';
 
-/** The gradient top of the Paywall. The content below overlaps its bottom padding. */
-export function PaywallHero({ title, message, isUnlocked }) {
+/** The gradient top of the Paywall. It takes the free height, and the next card overlaps it. */
+export function PaywallHero({ title, message, showLogo = true, isUnlocked = false }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <GradientBackground className="rounded-b-[40px] pb-20" style={{ paddingTop: insets.top }}>
+    <GradientBackground
+      className="grow rounded-b-[40px] pb-[76px]"
+      style={{ paddingTop: insets.top }}
+    >
       <ScreenHeader leading="close" onDark />
-      <View className="pointer-events-none -mt-3 items-center gap-1 px-6">
-        <View className="mb-2.5 h-[76px] w-[76px] items-center justify-center rounded-3xl bg-overlay">
-          <Logo size={46} onDark />
-          {isUnlocked && (
-            <IconCircle icon="checkmark" tone="success" className="absolute -bottom-2 -end-3" />
-          )}
-        </View>
+      <View className="-mt-2.5 grow items-center justify-center gap-1 px-6">
+        {showLogo && (
+          <View className="mb-2.5 h-[76px] w-[76px] items-center justify-center rounded-3xl bg-overlay">
+            <Logo size={46} onDark />
+            {isUnlocked && (
+              <IconCircle icon="checkmark" tone="success" className="absolute -bottom-2 -end-3" />
+            )}
+          </View>
+        )}
         <Text role="heading" variant="display" tone="onDark" align="center">
           {title}
         </Text>

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { queryKeys } from '@/api/queryKeys';
 import { Button, Screen, useAnnouncement, useGoBack } from '@/components';
@@ -10,9 +10,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 
 import { BenefitList } from './BenefitList';
-import { OfferCard } from './OfferCard';
 import { PaywallHero } from './PaywallHero';
 import { PurchaseActions } from './PurchaseActions';
+import { usePurchase } from './usePurchase';
+
+// Below this window height, or with an outcome notice, the logo would push benefits out of view.
+const LOGO_MIN_WINDOW_HEIGHT = 780;
 
 function getReasonMessage(reason, freePlanLimits, t) {
   switch (reason) {
@@ -34,6 +37,8 @@ export function PaywallScreen() {
   const { formatDate } = useFormatters();
   const { plan, proUntil, freePlanLimits } = useCurrentUser();
   const goBack = useGoBack();
+  const { height } = useWindowDimensions();
+  const purchase = usePurchase();
   const isPro = plan === 'pro';
   const offerQuery = useQuery({
     queryKey: queryKeys.billingOffer,
@@ -52,7 +57,7 @@ export function PaywallScreen() {
         isPro ? (
           <Button size="large" title={t('subscription.continue')} onPress={goBack} />
         ) : (
-          <PurchaseActions offer={offerQuery.data} />
+          <PurchaseActions offerQuery={offerQuery} purchase={purchase} />
         )
       }
     >
@@ -64,13 +69,13 @@ export function PaywallScreen() {
         />
       ) : (
         <PaywallHero
+          showLogo={height >= LOGO_MIN_WINDOW_HEIGHT && !purchase.outcome}
           title={t('subscription.title')}
           message={getReasonMessage(reason, freePlanLimits, t)}
         />
       )}
-      <View className="-mt-12 gap-3 px-4">
+      <View className="-mt-12 px-4">
         <BenefitList />
-        {!isPro && <OfferCard offerQuery={offerQuery} />}
       </View>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, Notice, useAnnouncement, useGoBack } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
-import { usePurchase } from './usePurchase';
+import { OfferCard } from './OfferCard';
 
 const TONES_BY_OUTCOME = {
   cancelled: 'info',
@@ -26,17 +26,18 @@ function OutcomeNotice({ outcome }) {
   return <Notice tone={tone} message={message} />;
 }
 
-/** `offer` is undefined until it has loaded, and null when subscriptions are unavailable. */
-export function PurchaseActions({ offer }) {
+/** The Paywall's footer, which keeps the price beside Subscribe. `purchase` is from usePurchase. */
+export function PurchaseActions({ offerQuery, purchase: { runAction, runningAction, outcome } }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const isOffline = useIsOffline();
-  const { runAction, runningAction, outcome } = usePurchase();
+  const offer = offerQuery.data;
   const isUnavailable = offer === null;
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       {outcome in TONES_BY_OUTCOME && <OutcomeNotice outcome={outcome} />}
+      <OfferCard offerQuery={offerQuery} />
       {isUnavailable ? (
         <Button size="large" title={t('subscription.continueFree')} onPress={goBack} />
       ) : (
@@ -50,7 +51,7 @@ export function PurchaseActions({ offer }) {
           onPress={() => runAction('subscribe')}
         />
       )}
-      <View className="flex-row flex-wrap justify-center gap-x-2">
+      <View className="-my-1.5 flex-row flex-wrap justify-center gap-x-1">
         {!isUnavailable && (
           <Button
             variant="text"
