@@ -1,3 +1,5 @@
+import { handlers as opportunityHandlers } from './opportunities';
+
 const ERASE_BY = '2027-02-06T12:00:00Z';
 
 export const handlers = {
@@ -25,7 +27,7 @@ export const handlers = {
     contacts: records.contacts,
     bookmarks: records.bookmarks,
     proposals: records.proposals,
-    opportunities: records.opportunities,
+    opportunities: opportunityHandlers.listOwnOpportunities({ records }).items,
     applications: records.ownApplications,
     reviewNotes: [],
     blocks: records.blocks,

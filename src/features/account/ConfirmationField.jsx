@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, TextField } from '@/components';
+import { SHORT_ID_INPUT_PROPS } from '@/constants/shortIdInputProps';
 import { formatShortId } from '@/utils/formatShortId';
 import { normalizeShortId, SHORT_ID_LENGTH } from '@/utils/parseShortId';
 
@@ -13,15 +14,12 @@ export function ConfirmationField({ expectedShortId, value, onChangeText }) {
 
   return (
     <TextField
+      {...SHORT_ID_INPUT_PROPS}
       label={t('account.deletion.confirmLabel', { shortId: formatShortId(expectedShortId) })}
       value={value}
       onChangeText={onChangeText}
       error={isMismatch ? t('errors.short_id_mismatch') : undefined}
       accessory={isMatch && <Icon name="checkmark-circle" tone="success" size={22} />}
-      ltr
-      autoCapitalize="characters"
-      autoComplete="off"
-      autoCorrect={false}
       returnKeyType="done"
     />
   );
