@@ -3,15 +3,18 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState, ListRow, Screen } from '@/components';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function AccountDeletedScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const user = useCurrentUser();
   const { eraseBy = '' } = useLocalSearchParams();
   const eraseDate = parseISO(eraseBy);
 
-  if (!isValid(eraseDate)) return <Redirect href="/" />;
+  // A deep link can open this route although nothing was deleted.
+  if (user || !isValid(eraseDate)) return <Redirect href="/" />;
 
   return (
     <Screen

@@ -116,3 +116,9 @@ test('ends at Sign-in when a retry follows a lost response', async () => {
 
   await waitFor(() => expect(screen).toHavePathname('/sign-in'));
 });
+
+test('does not show the confirmation to a signed-in user who follows a link to it', async () => {
+  await renderApp('/account-deleted?eraseBy=2027-02-06');
+
+  await waitFor(() => expect(screen).toHavePathname('/'));
+});
