@@ -51,7 +51,7 @@ export function LinkLibraryScreen() {
     if (!results) return <LibraryToolbar library={library} onStartSelection={startSelection} />;
     return (
       <SearchSummary
-        resultCount={results.links.length}
+        resultCount={results.length}
         onClearSearch={() => setSearchText('')}
         onStartSelection={startSelection}
       />
