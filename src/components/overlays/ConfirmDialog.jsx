@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -16,6 +17,15 @@ import { useTransitionProgress } from './useTransitionProgress';
  */
 export function useConfirm() {
   return useOverlayStore((state) => state.requestConfirmation);
+}
+
+/** Cancels an open confirmation when a notification or the end of the session changes the route. */
+export function useConfirmationCancellation() {
+  const pathname = usePathname();
+  const resolveConfirmation = useOverlayStore((state) => state.resolveConfirmation);
+  useEffect(() => {
+    resolveConfirmation(false);
+  }, [pathname, resolveConfirmation]);
 }
 
 function DialogCard({ title, message, confirmTitle, cancelTitle, destructive, icon, onResult }) {

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { renderWithProviders } from '@test/renderApp';
@@ -41,6 +42,16 @@ test.each([
   await userEvent.press(screen.getByRole('button', { name: buttonName }));
 
   await waitFor(() => expect(onResult).toHaveBeenCalledWith(expectedResult));
+});
+
+test('is cancelled when the route changes', async () => {
+  const onResult = jest.fn();
+  await renderWithProviders(<ConfirmButton onResult={onResult} />);
+  await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+  act(() => router.push('/edit-profile'));
+
+  await waitFor(() => expect(onResult).toHaveBeenCalledWith(false));
 });
 
 test('waits for a closing sheet before it is presented', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useBottomInset } from '../layout/useBottomInset';
-import { ConfirmDialog } from './ConfirmDialog';
+import { ConfirmDialog, useConfirmationCancellation } from './ConfirmDialog';
 import { createOverlayStore, OverlayStoreContext, useOverlayStore } from './overlayStore';
 import { Toast, useToastLifecycle } from './Toast';
 
@@ -9,6 +9,7 @@ function RootOverlays() {
   const hasActiveHost = useOverlayStore((state) => state.hostIds.length > 0);
   const bottomInset = useBottomInset();
   useToastLifecycle();
+  useConfirmationCancellation();
   if (hasActiveHost) return null;
 
   return (

@@ -37,9 +37,10 @@ export function createOverlayStore() {
       },
       async resolveConfirmation(isConfirmed) {
         const { confirmation } = get();
+        if (!confirmation) return;
         set({ confirmation: null });
         await waitForModalDismissal();
-        confirmation?.resolve(isConfirmed);
+        confirmation.resolve(isConfirmed);
       },
     };
   });

@@ -1,17 +1,25 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Avatar, Card, CategoryBadge, ShortId, Skeleton, Text } from '@/components';
 
 const AVATAR_SIZE = 96;
+const MAX_LARGE_NAME_LENGTH = 22;
+// The window width that details beside the photo need at the default text size.
+const MIN_ROW_LAYOUT_WIDTH = 280;
 
 /** A person's details beside their photo. `children` are the actions in the footer band. */
 export function ProfileCard({ user, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
+  const nameVariant = user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'title';
+
   return (
     <Card padded={false}>
       <View className="gap-2.5 p-[18px]">
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1 items-start gap-1.5 pt-1">
-            <Text role="heading" variant="title" className="max-w-full">
+        <View className={twMerge('gap-3', isRow ? 'flex-row' : 'flex-col-reverse')}>
+          <View className={twMerge('items-start gap-1.5 pt-1', isRow && 'flex-1')}>
+            <Text role="heading" variant={nameVariant} className="max-w-full">
               {user.displayName}
             </Text>
             <CategoryBadge category={user.category} />
@@ -35,7 +43,7 @@ export function ProfileCardSkeleton() {
           <Skeleton className="h-4 w-2/5" />
           <Skeleton className="h-4 w-1/2" />
         </View>
-        <Skeleton className="h-24 w-24 rounded-sheet" />
+        <Skeleton className="h-24 w-24 rounded-3xl" />
       </View>
       <Skeleton />
       <Skeleton className="w-2/3" />

@@ -21,6 +21,7 @@ import { buildContactCard } from './buildContactCard';
 import { CodeCard } from './CodeCard';
 import { useImageExport } from './useImageExport';
 import { useRaisedBrightness } from './useRaisedBrightness';
+import { useShareLayout } from './useShareLayout';
 
 function ContactCard({ user, exportRef }) {
   const { t } = useTranslation();
@@ -53,20 +54,21 @@ function ShareActions({ shortId, exportRef, fileName }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const { shareImage, saveImage } = useImageExport(exportRef, fileName);
+  const buttonSize = useShareLayout().isCompact ? 'small' : 'large';
 
   return (
     <View className="gap-1 px-2">
       <ButtonRow>
         <Button
           variant="overlay"
-          size="large"
+          size={buttonSize}
           icon="copy-outline"
           title={t('share.copyId')}
           onPress={() => copyText(shortId, t('components.shortIdCopied'))}
         />
         <Button
           variant="onDark"
-          size="large"
+          size={buttonSize}
           icon="share-outline"
           title={t('share.shareImage')}
           loading={shareImage.isPending}
