@@ -20,6 +20,29 @@ type orderEntry struct {
 	GroupID uuid.NullUUID
 }
 
+// storedOrder holds an owner's links by position. A caller removes the links that it repositions.
+type storedOrder struct {
+	linkIDs         []uuid.UUID
+	groupIDByLinkID map[uuid.UUID]uuid.NullUUID
+}
+
+// removeLink reports false for a link that is not the owner's or was already removed.
+func (o storedOrder) removeLink(linkID uuid.UUID) bool {
+	_, exists := o.groupIDByLinkID[linkID]
+	delete(o.groupIDByLinkID, linkID)
+	return exists
+}
+
+func (o storedOrder) listRemainingEntries() []orderEntry {
+	var entries []orderEntry
+	for _, linkID := range o.linkIDs {
+		if groupID, exists := o.groupIDByLinkID[linkID]; exists {
+			entries = append(entries, orderEntry{ID: linkID, GroupID: groupID})
+		}
+	}
+	return entries
+}
+
 // ReorderLinks puts the listed groups and links first, in the given order, and keeps the others
 // after them. IDs that ownerID does not own are ignored.
 func (s *Service) ReorderLinks(ctx context.Context, ownerID uuid.UUID, input api.LinkOrder) (api.LinkLibrary, error) {
@@ -45,13 +68,13 @@ func reorderLinks(tx *gorm.DB, ownerID uuid.UUID, requestedEntries []api.LinkOrd
 	if err != nil {
 		return err
 	}
-	storedEntries, remainingGroupIDs, err := lockOrder(tx, ownerID)
+	order, err := lockOrder(tx, ownerID)
 	if err != nil {
 		return err
 	}
 	var listedEntries []orderEntry
 	for _, requested := range requestedEntries {
-		if _, isRemaining := remainingGroupIDs[requested.ID]; !isRemaining {
+		if !order.removeLink(requested.ID) {
 			continue
 		}
 		entry := orderEntry{ID: requested.ID}
@@ -59,9 +82,8 @@ func reorderLinks(tx *gorm.DB, ownerID uuid.UUID, requestedEntries []api.LinkOrd
 			entry.GroupID = toNullUUID(requested.GroupID)
 		}
 		listedEntries = append(listedEntries, entry)
-		delete(remainingGroupIDs, requested.ID)
 	}
-	return saveOrder(tx, append(listedEntries, filterEntries(storedEntries, remainingGroupIDs)...))
+	return saveOrder(tx, append(listedEntries, order.listRemainingEntries()...))
 }
 
 // moveLinks appends the links to groupID in the order of linkIDs. A link that is already in that
@@ -72,47 +94,36 @@ func moveLinks(tx *gorm.DB, ownerID uuid.UUID, linkIDs []uuid.UUID, groupID uuid
 			return err
 		}
 	}
-	storedEntries, remainingGroupIDs, err := lockOrder(tx, ownerID)
+	order, err := lockOrder(tx, ownerID)
 	if err != nil {
 		return err
 	}
 	var movedEntries []orderEntry
 	for _, linkID := range linkIDs {
-		if storedGroupID, isRemaining := remainingGroupIDs[linkID]; isRemaining && storedGroupID != groupID {
+		if order.groupIDByLinkID[linkID] != groupID && order.removeLink(linkID) {
 			movedEntries = append(movedEntries, orderEntry{ID: linkID, GroupID: groupID})
-			delete(remainingGroupIDs, linkID)
 		}
 	}
 	if len(movedEntries) == 0 {
 		return nil
 	}
-	return saveOrder(tx, append(filterEntries(storedEntries, remainingGroupIDs), movedEntries...))
+	return saveOrder(tx, append(order.listRemainingEntries(), movedEntries...))
 }
 
-// lockOrder locks every link of ownerID. It returns their entries by position, and their group IDs
-// by link ID.
-func lockOrder(tx *gorm.DB, ownerID uuid.UUID) ([]orderEntry, map[uuid.UUID]uuid.NullUUID, error) {
+// lockOrder locks every link of ownerID and returns their order.
+func lockOrder(tx *gorm.DB, ownerID uuid.UUID) (storedOrder, error) {
 	var links []model.Link
 	if err := lockLinks(tx).Select("id, group_id, position").Where("owner_id = ?", ownerID).Find(&links).Error; err != nil {
-		return nil, nil, fmt.Errorf("lock links of user %s: %w", ownerID, err)
+		return storedOrder{}, fmt.Errorf("lock links of user %s: %w", ownerID, err)
 	}
 	slices.SortStableFunc(links, func(first, second model.Link) int { return cmp.Compare(first.Position, second.Position) })
 
-	entries := make([]orderEntry, len(links))
-	groupIDs := make(map[uuid.UUID]uuid.NullUUID, len(links))
-	for index, link := range links {
-		entries[index] = orderEntry{ID: link.ID, GroupID: toNullUUID(link.GroupID)}
-		groupIDs[link.ID] = entries[index].GroupID
+	order := storedOrder{groupIDByLinkID: make(map[uuid.UUID]uuid.NullUUID, len(links))}
+	for _, link := range links {
+		order.linkIDs = append(order.linkIDs, link.ID)
+		order.groupIDByLinkID[link.ID] = toNullUUID(link.GroupID)
 	}
-	return entries, groupIDs, nil
-}
-
-// filterEntries keeps the entries whose link ID is a key of groupIDs.
-func filterEntries(entries []orderEntry, groupIDs map[uuid.UUID]uuid.NullUUID) []orderEntry {
-	return slices.DeleteFunc(entries, func(entry orderEntry) bool {
-		_, isKey := groupIDs[entry.ID]
-		return !isKey
-	})
+	return order, nil
 }
 
 // saveOrder numbers the entries of each group from 0, and writes only the links that change.
