@@ -64,7 +64,7 @@ func (b *builder) savePhotos(photoStore *photo.Store) error {
 			if err != nil {
 				return err
 			}
-			fileName, err := photoStore.Save(content)
+			fileName, err := photoStore.SaveForOwner(user.ID, content)
 			user.PhotoFileName = &fileName
 			return err
 		})
