@@ -65,7 +65,7 @@ func TestSocketClosesWhenItsSessionIsDeletedDuringTheHandshake(t *testing.T) {
 
 	require.NoError(t, connection.SetReadDeadline(time.Now().Add(testserver.WaitTimeout)))
 	_, _, err := connection.ReadMessage()
-	assert.True(t, websocket.IsCloseError(err, websocket.CloseAbnormalClosure), "expected a closed socket, but: %v", err)
+	assert.True(t, websocket.IsCloseError(err, websocket.CloseGoingAway), "expected a closed socket, but: %v", err)
 }
 
 func TestFullQueueClosesItsSocketInsteadOfBlockingTheListener(t *testing.T) {

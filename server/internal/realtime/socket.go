@@ -14,6 +14,7 @@ const (
 	pingInterval        = 30 * time.Second
 	pongTimeout         = 75 * time.Second
 	writeTimeout        = 10 * time.Second
+	closeTimeout        = time.Second
 	sessionCheckTimeout = 10 * time.Second
 	// Clients send only control frames.
 	maxClientMessageBytes = 512
@@ -33,7 +34,7 @@ func (h *Hub) ServeSocket(connection *websocket.Conn, session Session) {
 	ctx, cancel := context.WithCancel(h.lifetime)
 	defer cancel()
 	// Closing from another goroutine also interrupts a blocked read or write.
-	context.AfterFunc(ctx, func() { _ = connection.Close() })
+	context.AfterFunc(ctx, func() { closeConnection(connection) })
 
 	registered := &socket{
 		userID:       session.UserID,
@@ -55,6 +56,13 @@ func (h *Hub) ServeSocket(connection *websocket.Conn, session Session) {
 	writeEvents(ctx, connection, registered.queue)
 }
 
+// closeConnection ignores errors, because the client may have disconnected or stopped reading.
+func closeConnection(connection *websocket.Conn) {
+	closeFrame := websocket.FormatCloseMessage(websocket.CloseGoingAway, "")
+	_ = connection.WriteControl(websocket.CloseMessage, closeFrame, time.Now().Add(closeTimeout))
+	_ = connection.Close()
+}
+
 func verifySession(ctx context.Context, session Session) error {
 	ctx, cancel := context.WithTimeout(ctx, sessionCheckTimeout)
 	defer cancel()
@@ -71,7 +79,7 @@ func readControlFrames(connection *websocket.Conn) {
 	}
 }
 
-// writeEvents is the connection's only writer. It returns when ctx ends or a write fails.
+// writeEvents is the only writer of data frames. It returns when ctx ends or a write fails.
 func writeEvents(ctx context.Context, connection *websocket.Conn, queue <-chan *api.Event) {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
