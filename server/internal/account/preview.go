@@ -20,18 +20,19 @@ func (s *Service) GetDeletionPreview(ctx context.Context, userID uuid.UUID) (api
 		(SELECT count(*) FROM bookmarks WHERE owner_id = @userID) AS bookmark_count,
 		(SELECT count(*) FROM applications WHERE applicant_id = @userID) AS application_count,
 		(SELECT count(*) FROM opportunities WHERE poster_id = @userID AND status = 'open') AS open_opportunity_count,
-		(SELECT count(*) FROM contacts
-			JOIN users ON users.id = contacts.contact_id
-			WHERE contacts.owner_id = @userID AND @isUserVisible) AS contact_count,
-		(SELECT count(*) FROM applications
-			JOIN opportunities ON opportunities.id = applications.opportunity_id
-			JOIN users ON users.id = applications.applicant_id
+		(SELECT count(*) FROM contacts WHERE owner_id = @userID AND @isContactVisible) AS contact_count,
+		(SELECT count(*) FROM applications JOIN opportunities ON opportunities.id = applications.opportunity_id
 			WHERE opportunities.poster_id = @userID AND opportunities.status = 'open'
-				AND applications.status <> 'withdrawn' AND @isUserVisible) AS applicant_count,
-		(SELECT count(*) FROM proposals
-			JOIN users ON users.id IN (proposals.sender_id, proposals.recipient_id) AND users.id <> @userID
-			WHERE @userID IN (proposals.sender_id, proposals.recipient_id) AND @isUserVisible) AS proposal_count`,
-		map[string]any{"userID": userID, "isUserVisible": visibility.IsUserVisible("users", userID)}).Find(&preview).Error
+				AND applications.status <> 'withdrawn' AND @isApplicantVisible) AS applicant_count,
+		(SELECT count(*) FROM proposals WHERE sender_id = @userID AND @isRecipientVisible)
+			+ (SELECT count(*) FROM proposals WHERE recipient_id = @userID AND @isSenderVisible) AS proposal_count`,
+		map[string]any{
+			"userID":             userID,
+			"isContactVisible":   visibility.IsUserIDVisible("contacts.contact_id", userID),
+			"isApplicantVisible": visibility.IsUserIDVisible("applications.applicant_id", userID),
+			"isRecipientVisible": visibility.IsUserIDVisible("proposals.recipient_id", userID),
+			"isSenderVisible":    visibility.IsUserIDVisible("proposals.sender_id", userID),
+		}).Find(&preview).Error
 	if err != nil {
 		return preview, fmt.Errorf("count records of user %s: %w", userID, err)
 	}

@@ -11,6 +11,7 @@ import (
 
 	"octavo/server/api"
 	"octavo/server/internal/database"
+	"octavo/server/internal/text"
 	"octavo/server/internal/visibility"
 )
 
@@ -55,7 +56,7 @@ func (s *Service) ListOpportunities(ctx context.Context, viewerID uuid.UUID, par
 	query := selectOpportunities(s.db.WithContext(ctx), viewerID).
 		Where("opportunities.status = 'open' AND opportunities.poster_id <> ?", viewerID)
 	if params.Q != nil {
-		query = query.Where("opportunities.search_text LIKE ?", buildContainsPattern(*params.Q))
+		query = query.Where("strpos(opportunities.search_text, ?) > 0", text.Fold(*params.Q))
 	}
 	if params.Kind != nil {
 		query = query.Where("opportunities.kind = ?", *params.Kind)
@@ -102,7 +103,7 @@ func selectOpportunities(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 // counts and countCursor come from one snapshot.
 func selectApplicantSummary(db *gorm.DB, posterID uuid.UUID) *gorm.DB {
 	opportunityID := gorm.Expr("opportunities.id")
-	recentApplicants := queryReviewableApplications(db, posterID, opportunityID).
+	recentApplicants := queryReviewableApplications(db, posterID, opportunityID).Joins(applicantJoin).
 		Select("?", visibility.SelectUserSummary("applicant")).
 		Order("applications.sequence_number DESC").Limit(recentApplicantCount)
 	return queryReviewableApplications(db, posterID, opportunityID).Select(`json_build_object(

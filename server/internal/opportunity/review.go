@@ -11,11 +11,15 @@ import (
 
 	"octavo/server/api"
 	"octavo/server/internal/database"
+	"octavo/server/internal/text"
 	"octavo/server/internal/visibility"
 )
 
-// listedLinkCount is the number of an applicant's public links in a list.
-const listedLinkCount = 3
+const (
+	// listedLinkCount is the number of an applicant's public links in a list.
+	listedLinkCount = 3
+	applicantJoin   = "JOIN users AS applicant ON applicant.id = applications.applicant_id"
+)
 
 type applicationRow struct {
 	ID                  uuid.UUID
@@ -59,8 +63,9 @@ func (s *Service) ListApplications(ctx context.Context, posterID, opportunityID 
 		query = query.Where("applications.status = ?", *params.Status)
 	}
 	if params.Q != nil {
-		pattern := buildContainsPattern(*params.Q)
-		query = query.Where("(applicant.search_name LIKE ? OR applications.search_text LIKE ?)", pattern, pattern)
+		searchText := text.Fold(*params.Q)
+		query = query.Where("(strpos(applicant.search_name, ?) > 0 OR strpos(applications.search_text, ?) > 0)",
+			searchText, searchText)
 	}
 	sort := api.ApplicationSortNewest
 	if params.Sort != nil {
@@ -108,12 +113,10 @@ func (s *Service) ListReviewNotes(ctx context.Context, posterID uuid.UUID) ([]ap
 	return notes, nil
 }
 
-// queryVisibleApplications joins the applications whose applicant posterID may see. It does not
+// queryVisibleApplications selects the applications whose applicant posterID may see. It does not
 // check who posted the opportunity.
 func queryVisibleApplications(db *gorm.DB, posterID uuid.UUID) *gorm.DB {
-	return db.Table("applications").
-		Joins("JOIN users AS applicant ON applicant.id = applications.applicant_id").
-		Scopes(visibility.Users("applicant", posterID))
+	return db.Table("applications").Where(visibility.IsUserIDVisible("applications.applicant_id", posterID))
 }
 
 // queryReviewableApplications defines the applications that the poster lists, counts and declines.
@@ -124,7 +127,7 @@ func queryReviewableApplications(db *gorm.DB, posterID uuid.UUID, opportunityID 
 }
 
 func selectApplicationColumns(query *gorm.DB, posterID uuid.UUID, linkLimit int) *gorm.DB {
-	return query.Select(`applications.id, applications.sequence_number, applications.opportunity_id,
+	return query.Joins(applicantJoin).Select(`applications.id, applications.sequence_number, applications.opportunity_id,
 		applications.message, applications.status, applications.review_note, applications.viewed_at,
 		applications.created_at, applicant.search_name AS applicant_search_name, ? AS applicant`,
 		visibility.SelectProfile("applicant", posterID, linkLimit))

@@ -10,8 +10,6 @@ import (
 	"octavo/server/api"
 	"octavo/server/internal/apperror"
 	"octavo/server/internal/clock"
-	"octavo/server/internal/database"
-	"octavo/server/internal/text"
 )
 
 var (
@@ -29,8 +27,4 @@ type Service struct {
 // NewService returns a Service that uses db and clock.
 func NewService(db *gorm.DB, clock clock.Clock) *Service {
 	return &Service{db: db, clock: clock}
-}
-
-func buildContainsPattern(searchText string) string {
-	return "%" + database.EscapeLike(text.Fold(searchText)) + "%"
 }
