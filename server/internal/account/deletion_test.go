@@ -80,8 +80,8 @@ func TestDeletionRevokesEverySessionAndDeviceToken(t *testing.T) {
 func TestDeletionClosesAndWithdrawsOnlyOwnRecords(t *testing.T) {
 	server := testserver.New(t)
 	maya, noor := server.CreatePopulatedPair("Maya", "Noor")
-	answeredProposal := maya.SendProposal(noor.User, "Earlier proposal")
-	noor.Patch("/proposals/"+answeredProposal.ID.String(), api.ProposalUpdate{Status: api.ProposalStatusAccepted}).
+	acceptedProposal := maya.SendProposal(noor.User, "Earlier proposal")
+	noor.Patch("/proposals/"+acceptedProposal.ID.String(), api.ProposalUpdate{Status: api.ProposalStatusAccepted}).
 		RequireStatus(http.StatusOK)
 
 	deleteAccount(maya.User)

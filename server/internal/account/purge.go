@@ -47,17 +47,14 @@ func (s *Service) PurgeAccounts(ctx context.Context) error {
 
 func (s *Service) purgeAccount(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 	// No row matches when another server purged the user, or the user has just finished onboarding.
-	var user model.User
 	result := queryDueUsers(tx, now).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
-		Where("id = ?", userID).Find(&user)
+		Where("id = ?", userID).Find(&model.User{})
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}
-	// The file is removed first, because the row holds the only reference to it.
-	if user.PhotoFileName != nil {
-		if err := s.photos.Remove(*user.PhotoFileName); err != nil {
-			return err
-		}
+	// The files are removed first, because only the row makes the next call retry them.
+	if err := s.photos.RemoveAllOfOwner(userID); err != nil {
+		return err
 	}
 	return executeStatements(tx, purgeStatements, map[string]any{"userID": userID})
 }

@@ -68,6 +68,18 @@ func TestPurgeLeavesNoTraceInAnyTableOrFile(t *testing.T) {
 	assert.Equal(t, []string{path.Base(other.PhotoURL)}, server.ListPhotoFiles())
 }
 
+func TestPurgeRemovesPhotoOfAnInterruptedUpload(t *testing.T) {
+	server := testserver.New(t)
+	maya := server.CreateUser("Maya")
+	_, err := server.App.Photos.SaveForOwner(maya.ID, []byte("photo"))
+	require.NoError(t, err)
+
+	deleteAccount(maya)
+	purgeAfter(t, server, 14*day)
+
+	assert.Empty(t, server.ListPhotoFiles())
+}
+
 func TestPurgeKeepsEveryRowOfUnrelatedUsers(t *testing.T) {
 	server := testserver.New(t)
 	server.CreatePopulatedPair("Ravi", "Zoe")
@@ -172,7 +184,7 @@ func TestPurgeContinuesPastAFailureAndResumesOnTheNextRun(t *testing.T) {
 	server.Clock.Advance(time.Minute)
 	deleteAccount(noor.User)
 	server.Clock.Advance(14 * day)
-	// The reference fails Maya's transaction after her photo file has been removed.
+	// The reference fails Maya's transaction after the photo file has been removed.
 	require.NoError(t, server.DB.Exec("CREATE TABLE restricting_rows (user_id uuid REFERENCES users)").Error)
 	require.NoError(t, server.DB.Exec("INSERT INTO restricting_rows VALUES (?)", maya.ID).Error)
 
