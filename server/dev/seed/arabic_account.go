@@ -36,8 +36,8 @@ func (b *builder) addArabicAccount() {
 	})
 	b.addLinks(sara, "", []sampleLink{{platform: "instagram", handle: "sample.streets", title: "شوارع عمّان", age: 2 * day}})
 
-	friends := []*model.User{omar, sara}
-	b.addNetwork(layla, slices.Concat(friends, b.community[50:58]), slices.Concat(friends, b.community[56:60]))
+	arabicContacts := []*model.User{omar, sara}
+	b.addNetwork(layla, slices.Concat(arabicContacts, b.community[50:58]), slices.Concat(arabicContacts, b.community[56:60]))
 	b.addBookmarks(layla, append(b.listFirstLinks(omar, b.community[54]), nil))
 	b.addRecentHistory(layla)
 

@@ -24,6 +24,7 @@ func TestCatalogHasThirtyUsablePlatforms(t *testing.T) {
 
 	assert.Len(t, platforms, 30)
 	for _, platform := range platforms {
+		assert.NotPanics(t, func() { _, _ = link.BuildTarget(platform.ID, new("sample"), nil) }, "%s has a template but no pattern", platform.ID)
 		for _, host := range platform.Hosts {
 			_, err := link.BuildTarget(platform.ID, nil, new("https://"+host+"/sample"))
 			assert.NoError(t, err, host)
