@@ -15,10 +15,6 @@ func putContact(owner testserver.User, shortID string) testserver.Response {
 	return owner.Put("/contacts/"+shortID, api.ContactCreate{Source: api.ContactSourceScan})
 }
 
-func addContact(owner, contact testserver.User) {
-	putContact(owner, contact.ShortID).RequireStatus(http.StatusNoContent)
-}
-
 func listNames(user testserver.User, path string) []string {
 	var names []string
 	for _, item := range testserver.ListAll[api.NetworkUser](user, path) {
@@ -31,7 +27,7 @@ func TestAddedUserAppearsInContacts(t *testing.T) {
 	server := testserver.New(t)
 	owner, contact := server.CreateUser("Jonas"), server.CreateUser("Maya")
 
-	addContact(owner, contact)
+	owner.AddContact(contact)
 
 	assert.Equal(t, []api.NetworkUser{{
 		ShortID: contact.ShortID, DisplayName: "Maya", Category: api.CategoryOther, IsContact: true, OccurredAt: &testserver.StartTime,
@@ -42,7 +38,7 @@ func TestAddingUserAppearsInAddedMeButNotInContacts(t *testing.T) {
 	server := testserver.New(t)
 	owner, contact := server.CreateUser("Jonas"), server.CreateUser("Maya")
 
-	addContact(owner, contact)
+	owner.AddContact(contact)
 
 	assert.Equal(t, []string{"Jonas"}, listNames(contact, "/network/added-me"))
 	assert.Empty(t, listNames(contact, "/contacts"))
@@ -51,10 +47,10 @@ func TestAddingUserAppearsInAddedMeButNotInContacts(t *testing.T) {
 func TestAddedMeSetsIsContactAfterAddingBack(t *testing.T) {
 	server := testserver.New(t)
 	owner, contact := server.CreateUser("Jonas"), server.CreateUser("Maya")
-	addContact(owner, contact)
+	owner.AddContact(contact)
 	assert.False(t, testserver.ListAll[api.NetworkUser](contact, "/network/added-me")[0].IsContact)
 
-	addContact(contact, owner)
+	contact.AddContact(owner)
 
 	assert.True(t, testserver.ListAll[api.NetworkUser](contact, "/network/added-me")[0].IsContact)
 }
@@ -62,10 +58,10 @@ func TestAddedMeSetsIsContactAfterAddingBack(t *testing.T) {
 func TestRepeatedAddContactChangesNothing(t *testing.T) {
 	server := testserver.New(t)
 	owner, contact := server.CreateUser("Jonas"), server.CreateUser("Maya")
-	addContact(owner, contact)
+	owner.AddContact(contact)
 	server.Clock.Advance(48 * time.Hour)
 
-	server.AssertUnchanged(func() { addContact(owner, contact) })
+	server.AssertUnchanged(func() { owner.AddContact(contact) })
 }
 
 func TestAddContactRejectsOwnID(t *testing.T) {
@@ -89,8 +85,8 @@ func TestAddContactRejectsHiddenUser(t *testing.T) {
 func TestRemoveContactKeepsTheOtherDirection(t *testing.T) {
 	server := testserver.New(t)
 	owner, contact := server.CreateUser("Jonas"), server.CreateUser("Maya")
-	addContact(owner, contact)
-	addContact(contact, owner)
+	owner.AddContact(contact)
+	contact.AddContact(owner)
 
 	owner.Delete("/contacts/" + contact.ShortID).RequireStatus(http.StatusNoContent)
 
@@ -107,7 +103,7 @@ func TestContactsAreListedNewestFirst(t *testing.T) {
 	owner := server.CreateUser("Jonas")
 	for _, name := range []string{"First", "Second", "Third"} {
 		server.Clock.Advance(time.Microsecond)
-		addContact(owner, server.CreateUser(name))
+		owner.AddContact(server.CreateUser(name))
 	}
 
 	assert.Equal(t, []string{"Third", "Second", "First"}, listNames(owner, "/contacts?limit=2"))
@@ -118,7 +114,7 @@ func TestContactPagesNeitherSkipNorRepeatRowsWithEqualTimes(t *testing.T) {
 	owner := server.CreateUser("Jonas")
 	expected := []string{"A", "B", "C", "D", "E"}
 	for _, name := range expected {
-		addContact(owner, server.CreateUser(name))
+		owner.AddContact(server.CreateUser(name))
 	}
 
 	assert.ElementsMatch(t, expected, listNames(owner, "/contacts?limit=2"))
@@ -127,8 +123,8 @@ func TestContactPagesNeitherSkipNorRepeatRowsWithEqualTimes(t *testing.T) {
 func TestContactFilterMatchesAnyPartOfTheFoldedName(t *testing.T) {
 	server := testserver.New(t)
 	owner := server.CreateUser("Jonas")
-	addContact(owner, server.CreateUser("Zoë Müller"))
-	addContact(owner, server.CreateUser("Maya"))
+	owner.AddContact(server.CreateUser("Zoë Müller"))
+	owner.AddContact(server.CreateUser("Maya"))
 
 	assert.Equal(t, []string{"Zoë Müller"}, listNames(owner, "/contacts?q=MULL"))
 }
@@ -138,8 +134,8 @@ func TestNetworkListsOmitHiddenUsers(t *testing.T) {
 	viewer := server.CreateUser("Jonas")
 	createConnectedUser := func(name string) testserver.User {
 		user := createDiscoverableUser(server, name)
-		addContact(viewer, user)
-		addContact(user, viewer)
+		viewer.AddContact(user)
+		user.AddContact(viewer)
 		viewProfile(user, viewer)
 		return user
 	}

@@ -16,7 +16,7 @@ import (
 func startWithContact(t *testing.T) (server *testserver.Server, viewer, contact testserver.User) {
 	server = testserver.New(t)
 	viewer, contact = server.CreateUser("Jonas"), server.CreateUser("Maya")
-	addContact(viewer, contact)
+	viewer.AddContact(contact)
 	return server, viewer, contact
 }
 
@@ -75,7 +75,7 @@ func TestFeedPagesThroughInterleavedLinksOfManyContacts(t *testing.T) {
 	contacts := make([]testserver.User, 5)
 	for index := range contacts {
 		contacts[index] = server.CreateUser("Contact")
-		addContact(viewer, contacts[index])
+		viewer.AddContact(contacts[index])
 	}
 	var expectedIDs []uuid.UUID
 	for _, contactIndex := range []int{0, 1, 2, 3, 4, 0, 0, 0, 4, 2, 1} {
@@ -92,7 +92,7 @@ func TestFeedOmitsHiddenContactsBeforeApplyingTheLimit(t *testing.T) {
 	server.Clock.Advance(time.Minute)
 	for name, hideTarget := range testserver.HidingCauses {
 		hiddenContact := server.CreateUser(name)
-		addContact(viewer, hiddenContact)
+		viewer.AddContact(hiddenContact)
 		server.InsertLink(hiddenContact, true)
 		hideTarget(server, viewer, hiddenContact)
 	}

@@ -44,11 +44,6 @@ func BuildURL(fileName *string) *string {
 	return new(URLPrefix + *fileName)
 }
 
-// Save writes content without an owner.
-func (s *Store) Save(content []byte) (string, error) {
-	return s.SaveForOwner(uuid.Nil, content)
-}
-
 // SaveForOwner writes content to disk under a new unguessable file name, and returns that name.
 func (s *Store) SaveForOwner(ownerID uuid.UUID, content []byte) (string, error) {
 	fileName := buildOwnerPrefix(ownerID) + rand.Text() + ".jpg"
