@@ -58,6 +58,9 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: [
+            { name: 'date-fns', message: 'Import date-fns/<name>; Metro bundles the whole index.' },
+          ],
           patterns: [
             {
               group: ['**/dev/**', '**/test/**', '@test/*'],

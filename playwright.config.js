@@ -17,6 +17,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     baseURL: APP_URL,
     deviceScaleFactor: 2,
+    // Otherwise Metro compresses the bundle again for every page load.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     hasTouch: true,
     launchOptions: createLaunchOptions(),
     locale: 'en-US',

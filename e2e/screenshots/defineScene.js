@@ -3,15 +3,17 @@ import { createInstance } from 'i18next';
 import path from 'node:path';
 
 import { resources } from '../../test/readTranslations';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { API_URL } from '../support/servers';
 import { createSessionItem } from '../support/users';
+import { BLANK_PATH, test } from './sceneTest';
 import { OUTPUT_DIRECTORY } from './variants';
 
-const SAMPLE_SUBJECT = 'maya';
 // The operations that return a User, directly or in a Session.
 const USER_PATH_PATTERN =
   /^\/(auth\/google|me|me\/(photo|profile|settings)|subscription\/receipts)$/;
+// The other variants differ only in their text, which axe does not judge.
+const AUDITED_VARIANT_NAMES = ['light', 'indigo'];
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 // Longer than the app's transitions, which run in JavaScript where Playwright cannot await them.
 const TRANSITION_DURATION_MS = 500;
@@ -44,6 +46,7 @@ function collectConsoleProblems(page) {
 
 async function findAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch or screen reader gesture, not by keyboard focus.
     .disableRules('scrollable-region-focusable')
     .setLegacyMode()
@@ -54,8 +57,7 @@ async function findAccessibilityViolations(page) {
 }
 
 async function openAsUser(page, href, user) {
-  // Metro's status page gives access to the app's storage without starting the app.
-  await page.goto('/status');
+  await page.goto(BLANK_PATH);
   await page.evaluate(
     ({ name, value }) => localStorage.setItem(name, value),
     createSessionItem(user),
@@ -70,16 +72,14 @@ async function openAsUser(page, href, user) {
  * @param {(scene: object) => Promise<void>} prepareScene Brings `page` into the state to capture.
  */
 export function defineScene(name, prepareScene) {
-  test(name, async ({ createDevice, createUser, locale, signInUser }, { project }) => {
+  test(name, async ({ createUser, locale, page, sampleUser, signInUser }, { project }) => {
     const [language] = locale.split('-');
     const t = await createInstance().init({
       resources,
       lng: language,
       fallbackLng: 'en',
-      interpolation: { escapeValue: false, defaultVariables: { locale } },
+      interpolation: { escapeValue: false },
     });
-    const sampleUser = await signInUser(SAMPLE_SUBJECT);
-    const page = await createDevice(sampleUser);
     const consoleProblems = collectConsoleProblems(page);
     await overrideUserSettings(page, language);
 
@@ -88,7 +88,9 @@ export function defineScene(name, prepareScene) {
       await prepareScene({ createUser, language, open, page, signInUser, t, user: sampleUser });
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
-      expect.soft(await findAccessibilityViolations(page), 'axe violations').toEqual([]);
+      if (AUDITED_VARIANT_NAMES.includes(project.name)) {
+        expect.soft(await findAccessibilityViolations(page), 'axe violations').toEqual([]);
+      }
     } finally {
       expect.soft(consoleProblems, 'console errors and warnings').toEqual([]);
       await page.context().unrouteAll({ behavior: 'ignoreErrors' });

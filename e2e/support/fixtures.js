@@ -14,7 +14,7 @@ function createStorageState(user) {
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
 }
 
-async function createDevicePage(context) {
+export async function createDevicePage(context) {
   // expo-camera would download its QR decoder from a CDN.
   await context.route('**/zxing_reader.wasm', (route) =>
     route.fulfill({ path: require.resolve('zxing-wasm/reader/zxing_reader.wasm') }),

@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { ar } from 'date-fns/locale/ar';
+import { arSA } from 'date-fns/locale/ar-SA';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -13,7 +13,8 @@ import { toAsciiDigits } from '@/utils/text';
 import { getFormatLocale } from './deviceLocale';
 
 const MINUTE_MS = 60_000;
-const DATE_FNS_LOCALES = { ar, de, en: enUS, es, fr, hi, pt: ptBR };
+// The generic Arabic locale of date-fns puts the dual in the wrong grammatical case.
+const DATE_FNS_LOCALES = { ar: arSA, de, en: enUS, es, fr, hi, pt: ptBR };
 const DATE_STYLES = {
   long: { year: 'numeric', month: 'long', day: 'numeric' },
   medium: { year: 'numeric', month: 'short', day: 'numeric' },

@@ -50,6 +50,10 @@ test.each([
   expect(getFormatters(language).formatRelativeTime('2026-03-10T06:10:00Z')).toBe(expected);
 });
 
+test('formats the Arabic dual in the genitive', () => {
+  expect(getFormatters('ar').formatRelativeTime('2026-03-10T10:00:00Z')).toBe('منذ ساعتين');
+});
+
 test("formats a time ahead of the device's clock as past", () => {
   expect(getFormatters('en').formatRelativeTime('2026-03-10T12:00:20Z')).toBe('1 minute ago');
 });

@@ -32,7 +32,7 @@ export function createGoogleAuth(clientId) {
       const request = new AuthRequest({
         clientId,
         redirectUri,
-        scopes: ['openid', 'email', 'profile'],
+        scopes: ['openid', 'email'],
         prompt: Prompt.SelectAccount,
         usePKCE: true,
       });
@@ -41,14 +41,12 @@ export function createGoogleAuth(clientId) {
       if (result.type === 'error' && result.error.code !== 'access_denied') throw result.error;
       if (result.type !== 'success') return null;
 
-      const { idToken } = await exchangeCode(
-        {
-          clientId,
-          redirectUri,
-          code: result.params.code,
-          extraParams: { code_verifier: request.codeVerifier },
-        },
-      );
+      const { idToken } = await exchangeCode({
+        clientId,
+        redirectUri,
+        code: result.params.code,
+        extraParams: { code_verifier: request.codeVerifier },
+      });
       if (!idToken) throw new Error("Google's token response has no id_token");
       return idToken;
     },

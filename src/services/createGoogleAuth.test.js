@@ -28,7 +28,8 @@ function redirectWith(query) {
 
 function respondToExchange(body) {
   globalThis.fetch = jest.fn(
-    async () => new Response(JSON.stringify(body), { headers: { 'Content-Type': 'application/json' } }),
+    async () =>
+      new Response(JSON.stringify(body), { headers: { 'Content-Type': 'application/json' } }),
   );
 }
 
@@ -53,7 +54,7 @@ test('requests an authorization code for the identity scopes only', async () => 
     prompt: 'select_account',
     redirect_uri: 'com.octavo.app:/oauthredirect',
     response_type: 'code',
-    scope: 'openid email profile',
+    scope: 'openid email',
   });
 });
 
