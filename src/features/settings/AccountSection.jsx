@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, useConfirm } from '@/components';
+import { ListRow, Spinner, useConfirm } from '@/components';
 import { DownloadDataRow } from '@/features/account/DownloadDataRow';
 import { useManageSubscription } from '@/features/account/useManageSubscription';
 import { useSignOut } from '@/features/auth/useSignOut';
@@ -17,7 +18,7 @@ export function AccountSection() {
   const user = useCurrentUser();
   const isOffline = useIsOffline();
   const confirm = useConfirm();
-  const signOut = useSignOut();
+  const signOut = useMutation({ mutationFn: useSignOut() });
   const manageSubscription = useManageSubscription();
 
   async function confirmSignOut() {
@@ -27,7 +28,7 @@ export function AccountSection() {
       message: t('settings.signOutMessage'),
       confirmTitle: t('settings.signOut'),
     });
-    if (isConfirmed) await signOut();
+    if (isConfirmed) signOut.mutate();
   }
 
   return (
@@ -49,6 +50,8 @@ export function AccountSection() {
         title={t('settings.signOut')}
         subtitle={user.email}
         subtitleLtr
+        trailing={signOut.isPending ? <Spinner /> : undefined}
+        disabled={signOut.isPending}
         onPress={confirmSignOut}
       />
       <ListRow
