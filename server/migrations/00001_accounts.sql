@@ -13,7 +13,7 @@ CREATE TABLE users (
     -- Null until onboarding is complete.
     short_id         text UNIQUE REFERENCES issued_short_ids,
     display_name     text NOT NULL DEFAULT '',
-    -- display_name folded for search. The C collation lets LIKE 'prefix%' use an index.
+    -- display_name folded for search. In the C collation, the names with one prefix form a range.
     search_name      text COLLATE "C" NOT NULL DEFAULT '',
     bio              text NOT NULL DEFAULT '',
     category         text NOT NULL DEFAULT 'other',

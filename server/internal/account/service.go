@@ -28,6 +28,6 @@ type Service struct {
 }
 
 // NewService returns a Service that removes the photos of purged users from photos.
-func NewService(db *gorm.DB, clock clock.Clock, photos *photo.Store) *Service {
-	return &Service{db: db, clock: clock, photos: photos}
+func NewService(db *gorm.DB, timeSource clock.Clock, photos *photo.Store) *Service {
+	return &Service{db: db, clock: timeSource, photos: photos}
 }

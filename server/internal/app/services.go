@@ -30,26 +30,26 @@ import (
 func buildServices(
 	settings config.Config, dependencies Dependencies, db *gorm.DB, photos *photo.Store, hub *realtime.Hub,
 ) httpapi.Services {
-	clock := dependencies.Clock
+	timeSource := dependencies.Clock
 	services := httpapi.Services{
-		Auth:         auth.NewService(db, clock, dependencies.IDTokenVerifier, settings.JWTSecret),
-		Profile:      profile.NewService(db, clock, photos),
-		Network:      network.NewService(db, clock),
-		Bookmark:     bookmark.NewService(db, clock),
+		Auth:         auth.NewService(db, timeSource, dependencies.IDTokenVerifier, settings.JWTSecret),
+		Profile:      profile.NewService(db, timeSource, photos),
+		Network:      network.NewService(db, timeSource),
+		Bookmark:     bookmark.NewService(db, timeSource),
 		Notification: notification.NewService(db),
-		Link:         link.NewService(db, clock),
-		Place:        place.NewService(db, clock),
-		Insight:      insight.NewService(db, clock),
-		Subscription: subscription.NewService(db, clock, dependencies.ReceiptVerifier),
-		Opportunity:  opportunity.NewService(db, clock),
-		Proposal:     proposal.NewService(db, clock),
-		Moderation:   moderation.NewService(db, clock),
-		Account:      account.NewService(db, clock, photos),
+		Link:         link.NewService(db, timeSource),
+		Place:        place.NewService(db, timeSource),
+		Insight:      insight.NewService(db, timeSource),
+		Subscription: subscription.NewService(db, timeSource, dependencies.ReceiptVerifier),
+		Opportunity:  opportunity.NewService(db, timeSource),
+		Proposal:     proposal.NewService(db, timeSource),
+		Moderation:   moderation.NewService(db, timeSource),
+		Account:      account.NewService(db, timeSource, photos),
 
 		Hub:          hub,
 		PingDatabase: func(ctx context.Context) error { return database.Ping(ctx, db) },
 	}
-	services.Export = export.NewService(clock, export.Sources{
+	services.Export = export.NewService(timeSource, export.Sources{
 		Profile:     services.Profile,
 		Link:        services.Link,
 		Place:       services.Place,

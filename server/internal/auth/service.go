@@ -41,14 +41,14 @@ type Service struct {
 }
 
 // NewService returns a Service that signs session tokens with jwtSecret.
-func NewService(db *gorm.DB, clock clock.Clock, verifier IDTokenVerifier, jwtSecret string) *Service {
+func NewService(db *gorm.DB, timeSource clock.Clock, verifier IDTokenVerifier, jwtSecret string) *Service {
 	return &Service{
 		db:        db,
-		clock:     clock,
+		clock:     timeSource,
 		verifier:  verifier,
 		jwtSecret: []byte(jwtSecret),
 		jwtParser: jwt.NewParser(
-			jwt.WithValidMethods([]string{signingMethod.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now)),
+			jwt.WithValidMethods([]string{signingMethod.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(timeSource.Now)),
 	}
 }
 

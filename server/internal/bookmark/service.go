@@ -39,8 +39,8 @@ var keyset = database.Keyset[bookmarkRow]{
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
+	return &Service{db: db, clock: timeSource}
 }
 
 // ListBookmarks lists the owner's bookmarks, newest first.

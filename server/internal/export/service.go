@@ -44,8 +44,8 @@ type Service struct {
 }
 
 // NewService returns a Service that reads from sources.
-func NewService(clock clock.Clock, sources Sources) *Service {
-	return &Service{clock: clock, sources: sources}
+func NewService(timeSource clock.Clock, sources Sources) *Service {
+	return &Service{clock: timeSource, sources: sources}
 }
 
 // ExportAccount returns the user's records, with a query count that does not depend on their number.

@@ -3,7 +3,6 @@ package link
 import (
 	"net/url"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -27,6 +26,13 @@ var (
 // urlPattern captures the host, the port and the remainder. url.Parse would reject or rewrite
 // remainders that browsers accept, such as "/100%".
 var urlPattern = regexp.MustCompile(`^(?i:https?://)?([^/?#:]+)(:\d{1,5})?([/?#]\P{Cc}*)?$`)
+
+// hostProfile converts a host as browsers do. idna.Lookup rejects "_" and some positions of "-".
+var hostProfile = idna.New(idna.MapForLookup(), idna.BidiRule(), idna.StrictDomainName(false), idna.CheckHyphens(false))
+
+// asciiHostPattern checks the output of hostProfile, which can hold "@", "\" or "/". Each of those
+// would make a browser read another host.
+var asciiHostPattern = regexp.MustCompile(`^[a-z0-9_-]+(\.[a-z0-9_-]+)+$`)
 
 // Target is the validated destination of a link. Handle is nil for a link that was given as a URL.
 type Target struct {
@@ -69,9 +75,8 @@ func buildTargetFromURL(platform platform, input string) (Target, error) {
 	if match == nil {
 		return Target{}, errInvalidURL
 	}
-	// The lookup profile also rejects "@" and "\", which would make a browser read another host.
-	host, err := idna.Lookup.ToASCII(strings.TrimSuffix(match[1], "."))
-	if labels := strings.Split(host, "."); err != nil || len(labels) < 2 || slices.Contains(labels, "") {
+	host, err := hostProfile.ToASCII(strings.TrimSuffix(match[1], "."))
+	if err != nil || !asciiHostPattern.MatchString(host) {
 		return Target{}, errInvalidURL
 	}
 	if !platform.acceptsHost(host) {

@@ -23,8 +23,8 @@ type Service struct {
 }
 
 // NewService returns a Service that uses db and clock.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
+	return &Service{db: db, clock: timeSource}
 }
 
 // target is the user whom a block or report addresses.

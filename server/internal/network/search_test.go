@@ -57,6 +57,16 @@ func TestSearchRequiresTwoCharacters(t *testing.T) {
 	testserver.New(t).CreateUser("Jonas").Get("/users/search?q=m%20").RequireError(api.ErrorCodeInvalidRequest)
 }
 
+func TestSearchFindsNobodyWhenQueryFoldsToFewerThanTwoCharacters(t *testing.T) {
+	server := testserver.New(t)
+	createDiscoverableUser(server, "Quinn")
+	viewer := server.CreateUser("Jonas")
+
+	for _, query := range []string{"q\u0301", "\u0301\u0301", "\u200E\u200F"} {
+		assert.Empty(t, listNames(viewer, "/users/search?q="+url.QueryEscape(query)), "query %q", query)
+	}
+}
+
 func TestSearchPagesByName(t *testing.T) {
 	server := testserver.New(t)
 	for _, name := range []string{"Maya", "Mats", "Maya", "marco"} {

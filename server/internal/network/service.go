@@ -24,8 +24,8 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
+	return &Service{db: db, clock: timeSource}
 }
 
 // AddContact adds the user whom shortIDInput addresses. Repeating it changes nothing.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"time"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,7 +15,10 @@ import (
 	"octavo/server/internal/visibility"
 )
 
-const viewedMePeriod = 30 * 24 * time.Hour
+const (
+	minSearchPrefixLength = 2
+	viewedMePeriod        = 30 * 24 * time.Hour
+)
 
 type userRow struct {
 	ID         uuid.UUID
@@ -31,8 +35,12 @@ var nameKeyset = database.Keyset[userRow]{
 
 // SearchUsers lists the other discoverable users whose name starts with params.Q, by name.
 func (s *Service) SearchUsers(ctx context.Context, viewerID uuid.UUID, params api.SearchUsersParams) (api.NetworkUserPage, error) {
-	// A range, unlike LIKE with a parameter, uses the index in a prepared statement's generic plan.
 	prefix := text.Fold(params.Q)
+	// Folding removes accents, so a q of valid length can become too short.
+	if utf8.RuneCountInString(prefix) < minSearchPrefixLength {
+		return api.NetworkUserPage{Items: []api.NetworkUser{}}, nil
+	}
+	// A range, unlike LIKE with a parameter, uses the index in a prepared statement's generic plan.
 	query := s.selectUsers(ctx, viewerID, "NULL::timestamptz").
 		Where("users.discoverable AND users.short_id IS NOT NULL AND users.id <> ?", viewerID).
 		Where("users.search_name >= ? AND users.search_name < ?", prefix, prefix+string(unicode.MaxRune))

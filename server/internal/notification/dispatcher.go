@@ -36,8 +36,8 @@ type Dispatcher struct {
 }
 
 // NewDispatcher returns a Dispatcher that sends through pusher and mailer.
-func NewDispatcher(db *gorm.DB, clock clock.Clock, pusher Pusher, mailer Mailer, logger *slog.Logger) *Dispatcher {
-	return &Dispatcher{db: db, clock: clock, pusher: pusher, mailer: mailer, logger: logger}
+func NewDispatcher(db *gorm.DB, timeSource clock.Clock, pusher Pusher, mailer Mailer, logger *slog.Logger) *Dispatcher {
+	return &Dispatcher{db: db, clock: timeSource, pusher: pusher, mailer: mailer, logger: logger}
 }
 
 // Run delivers due messages until ctx ends. Each channel has its own goroutine, so that a slow

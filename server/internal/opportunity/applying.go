@@ -90,7 +90,7 @@ func submitApplication(tx *gorm.DB, application model.Application, input api.App
 		return err
 	}
 	if input.AddPosterAsContact != nil && *input.AddPosterAsContact {
-		if err := contact.Add(tx, applicantID, opportunity.PosterID, api.ContactSourceSearch, now); err != nil {
+		if err := contact.Add(tx, applicantID, opportunity.PosterID, api.ContactSourceID, now); err != nil {
 			return err
 		}
 	}

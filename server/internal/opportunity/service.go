@@ -25,6 +25,6 @@ type Service struct {
 }
 
 // NewService returns a Service that uses db and clock.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
+	return &Service{db: db, clock: timeSource}
 }

@@ -35,8 +35,8 @@ type Service struct {
 }
 
 // NewService returns a Service that keeps photo files in photos.
-func NewService(db *gorm.DB, clock clock.Clock, photos *photo.Store) *Service {
-	service := &Service{db: db, clock: clock, photos: photos, profileQuery: buildProfileQuery(db)}
+func NewService(db *gorm.DB, timeSource clock.Clock, photos *photo.Store) *Service {
+	service := &Service{db: db, clock: timeSource, photos: photos, profileQuery: buildProfileQuery(db)}
 	service.viewCommitter = database.NewGroupCommitter(service.insertViews)
 	return service
 }

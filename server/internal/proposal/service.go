@@ -24,8 +24,8 @@ type Service struct {
 }
 
 // NewService returns a Service that uses db and clock.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
+	return &Service{db: db, clock: timeSource}
 }
 
 // proposalRow is a proposal from the side of its sender or recipient.
