@@ -28,7 +28,7 @@ export { QrCode } from './identity/QrCode';
 export { ShortId } from './identity/ShortId';
 export { UserRow } from './identity/UserRow';
 
-export { Card, CardRow, Divider } from './layout/Card';
+export { Card, CardRow } from './layout/Card';
 export { FormScreen } from './layout/FormScreen';
 export { ListRow } from './layout/ListRow';
 export { Screen } from './layout/Screen';
@@ -45,13 +45,15 @@ export { OverlayProvider } from './overlays/OverlayProvider';
 export { waitForModalDismissal } from './overlays/overlayStore';
 export { Sheet } from './overlays/Sheet';
 export { SheetScreen } from './overlays/SheetScreen';
+export { TextPromptSheet } from './overlays/TextPromptSheet';
 export { useDiscardGuard } from './overlays/useDiscardGuard';
 export { useCopyText, useErrorToast, useToast } from './overlays/useToast';
 
 export { EmptyState } from './states/EmptyState';
 export { ErrorNotice, ErrorState } from './states/ErrorState';
 export { Notice } from './states/Notice';
-export { OfflineBanner } from './states/OfflineBanner';
 export { PaginatedList } from './states/PaginatedList';
 export { QueryPlaceholder, QueryView } from './states/QueryView';
+export { ShareCodeEmptyState } from './states/ShareCodeEmptyState';
 export { Skeleton, SkeletonList } from './states/Skeleton';
+export { UnavailableState } from './states/UnavailableState';

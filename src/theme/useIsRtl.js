@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { isRtlLanguage } from '@/constants/languages';
+
 /** Returns true when the interface language is written right to left. */
 export function useIsRtl() {
   const { i18n } = useTranslation();
-  return i18n.language === 'ar';
+  return isRtlLanguage(i18n.language);
 }

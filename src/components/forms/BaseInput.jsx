@@ -21,8 +21,6 @@ export function BaseInput({ ltr = false, style, ...inputProps }) {
           color: colors.text,
           fontFamily: FONT_FAMILIES.regular,
           fontSize: 16,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
           // Unlike Text, TextInput does not swap 'left' and 'right' in a mirrored layout.
           textAlign: isRtl ? 'right' : 'left',
         },

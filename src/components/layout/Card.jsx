@@ -6,8 +6,8 @@ import { useTheme } from '@/theme';
 
 import { Touchable } from '../controls/Touchable';
 
-export function Divider({ className }) {
-  return <View className={twMerge('h-px bg-border', className)} />;
+function Divider() {
+  return <View className="h-px bg-border" />;
 }
 
 function insertDividers(children) {

@@ -32,8 +32,7 @@ export function useToastLifecycle() {
     AccessibilityInfo.announceForAccessibility(toast.message);
     if (tone.haptic) Haptics.notificationAsync(tone.haptic);
 
-    const defaultDurationMs = toast.action ? ACTION_DURATION_MS : tone.durationMs;
-    const timer = setTimeout(hideToast, toast.durationMs ?? defaultDurationMs);
+    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : tone.durationMs);
     return () => clearTimeout(timer);
   }, [hideToast, toast]);
 }

@@ -6,7 +6,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { useOverlayStore } from './overlayStore';
 
-/** Returns `showToast({ message, tone, icon, action, durationMs })`. A toast replaces the last. */
+/** Returns `showToast({ message, tone, icon, action })`. A toast replaces the last. */
 export function useToast() {
   return useOverlayStore((state) => state.showToast);
 }

@@ -12,11 +12,13 @@ import {
   ScreenHeader,
   SectionHeader,
   SkeletonList,
+  UnavailableState,
   useGoBack,
 } from '@/components';
 import { BookmarkButton } from '@/features/bookmarks/BookmarkButton';
 import { PublicLinkRow } from '@/features/links/PublicLinkRow';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
+import { formatShortId } from '@/utils/formatShortId';
 import { normalizeShortId } from '@/utils/parseShortId';
 
 import { buildLinkRows } from './buildLinkRows';
@@ -85,11 +87,13 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const goBack = useGoBack();
-  const query = useProfile(normalizeShortId(params.shortId));
+  const shortId = normalizeShortId(params.shortId);
+  const query = useProfile(shortId);
   const [isSafetySheetVisible, setIsSafetySheetVisible] = useState(false);
   const source = CONTACT_SOURCES.includes(params.source) ? params.source : 'id';
   const isUnavailable = UNAVAILABLE_ERROR_CODES.includes(query.error?.code);
-  const isOtherUser = query.data?.isOwn === false;
+  // Report and Block also work against someone who blocked first, whose profile is unavailable.
+  const canReport = query.data?.isOwn === false || query.error?.code === 'profile_unavailable';
 
   return (
     <Screen
@@ -97,8 +101,7 @@ export function ProfileScreen() {
       header={
         <ScreenHeader
           actions={
-            isOtherUser &&
-            !isUnavailable && (
+            canReport && (
               <IconButton
                 icon="ellipsis-horizontal"
                 label={t('profile.view.moreActions')}
@@ -110,19 +113,17 @@ export function ProfileScreen() {
       }
     >
       {isUnavailable ? (
-        <EmptyState
-          icon="eye-off"
+        <UnavailableState
           title={t('profile.view.unavailableTitle')}
           message={t('profile.view.unavailableMessage')}
-          action={{ title: t('profile.view.goBack'), onPress: goBack }}
           className="mx-4 mt-1"
         />
       ) : (
         <ProfileContent query={query} source={source} />
       )}
-      {isOtherUser && (
+      {canReport && (
         <SafetySheet
-          user={query.data}
+          user={query.data ?? { shortId, displayName: formatShortId(shortId) }}
           visible={isSafetySheetVisible}
           onClose={() => setIsSafetySheetVisible(false)}
           onBlocked={goBack}

@@ -12,6 +12,13 @@ async function renderProfile(overrides, href = '/p/R4TW8NB3') {
   return app;
 }
 
+async function blockProfile() {
+  await pressButton('More actions');
+  await pressButton('Block');
+  const dialog = within(await screen.findByTestId('confirm-dialog'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Block' }));
+}
+
 test('loads the profile with one request', async () => {
   const { api } = await renderProfile();
 
@@ -73,13 +80,19 @@ test('shows the refusal instead of Send proposal when the policy disallows it', 
   expect(screen.queryByRole('button', { name: 'Send proposal' })).not.toBeOnTheScreen();
 });
 
+test('blocks an unavailable profile by its ID', async () => {
+  const { api } = await renderApp('/p/R4TW8NB3');
+
+  await blockProfile();
+
+  await waitFor(() => expect(api.getRequests('blockUser')).toHaveLength(1));
+  expect(api.getRequests('blockUser')[0].params).toEqual({ shortId: 'R4TW8NB3' });
+});
+
 test('leaves the profile after Block', async () => {
   await renderProfile();
-  await pressButton('More actions');
-  await pressButton('Block');
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
 
-  await userEvent.press(dialog.getByRole('button', { name: 'Block' }));
+  await blockProfile();
 
   await waitFor(() => expect(screen).toHavePathname('/'));
 });
