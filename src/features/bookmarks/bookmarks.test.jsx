@@ -2,10 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildBookmark } from '@test/fixtures/bookmarks';
 import { buildPublicLink } from '@test/fixtures/links';
-import { buildFeedItem } from '@test/fixtures/network';
+import { buildFeedItem, buildNetworkUser } from '@test/fixtures/network';
 import { buildProfile } from '@test/fixtures/profile';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 const findBookmarkButton = () => screen.findByRole('button', { name: 'Bookmark Editing reel' });
 
@@ -54,6 +54,23 @@ describe('BookmarkButton', () => {
 
     expect(await findBookmarkButton()).toBeSelected();
     expect(api.getRequests('getProfile')).toHaveLength(1);
+  });
+
+  it("does not keep a new contact's links out of the cached Feed", async () => {
+    const link = buildPublicLink();
+    const { api } = await renderApp('/network', {
+      records: { viewedMe: [buildNetworkUser()], profiles: [buildProfile({ links: [link] })] },
+    });
+    await pressControl('tab', 'Viewed me');
+    await pressButton('Jonas Lind');
+    await pressButton('Add contact');
+    api.records.feed.push(buildFeedItem({ link }));
+
+    await pressButton('Bookmark Editing reel');
+    await pressButton('Back');
+    await pressControl('tab', 'Feed');
+
+    expect(screen.getByRole('link', { name: /Editing reel/ })).toBeOnTheScreen();
   });
 
   it('is disabled while offline', async () => {

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { mapPageItems } from '@/api/pages';
+import { patchCachedLists } from '@/api/patchCachedLists';
 import { invalidateQueries, queryKeys } from '@/api/queryKeys';
 import { useErrorToast } from '@/components';
 import { useApi } from '@/hooks/useApi';
@@ -19,7 +19,7 @@ function setCachedBookmarkId(queryClient, linkId, bookmarkId) {
     (profile) => profile && { ...profile, links: profile.links.map(updateLink) },
   );
   for (const queryKey of [queryKeys.feed, queryKeys.bookmarks]) {
-    queryClient.setQueryData(queryKey, (data) => mapPageItems(data, updateItems));
+    patchCachedLists(queryClient, queryKey, updateItems);
   }
 }
 
@@ -53,8 +53,8 @@ export function useBookmarkMutations() {
     mutationFn: ({ id }) => api.DELETE('/bookmarks/{id}', { params: { path: { id } } }),
     onMutate: ({ linkId }) => setCachedBookmarkId(queryClient, linkId, null),
     onSuccess: (_response, { id, onRemoved }) => {
-      queryClient.setQueryData(queryKeys.bookmarks, (data) =>
-        mapPageItems(data, (items) => items.filter((bookmark) => bookmark.id !== id)),
+      patchCachedLists(queryClient, queryKeys.bookmarks, (items) =>
+        items.filter((bookmark) => bookmark.id !== id),
       );
       invalidateBookmarks();
       onRemoved?.();

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { mapPageItems } from '@/api/pages';
+import { patchCachedLists } from '@/api/patchCachedLists';
 import { invalidateQueries, queryKeys } from '@/api/queryKeys';
 import { useErrorToast, useToast } from '@/components';
 import { useApi } from '@/hooks/useApi';
@@ -14,9 +14,7 @@ function setCachedIsContact(queryClient, shortId, isContact) {
 
   queryClient.setQueryData([...queryKeys.profiles, shortId], updateUser);
   for (const queryKey of [queryKeys.addedMe, queryKeys.viewedMe, queryKeys.userSearch]) {
-    queryClient.setQueriesData({ queryKey }, (data) =>
-      mapPageItems(data, (users) => users.map(updateUser)),
-    );
+    patchCachedLists(queryClient, queryKey, (users) => users.map(updateUser));
   }
   invalidateQueries(queryClient, [
     queryKeys.contacts,
