@@ -33,3 +33,15 @@ defineScene('scan-denied', async ({ page, t, open }) => {
   await open('/scan');
   await page.getByText(t('scan.deniedTitle')).waitFor();
 });
+
+defineScene('scan-camera-failed', async ({ page, t, open }) => {
+  // The first call is the permission request; the second starts the preview.
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('camera in use'));
+      return new MediaStream();
+    };
+  });
+  await open('/scan');
+  await page.getByText(t('scan.failedTitle')).waitFor();
+});

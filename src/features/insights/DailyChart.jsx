@@ -32,7 +32,7 @@ function buildSeries(colors, isDense) {
 
 /**
  * Draws both periods of `points`. The axis labels are native text, because LineChart cannot mirror
- * its axes and SVG text on Android does not shape Arabic or Devanagari.
+ * its axes or follow the app's font and text size.
  */
 export function DailyChart({ points, selectedIndex, onSelectIndex, label }) {
   const colors = useColors();
@@ -49,7 +49,9 @@ export function DailyChart({ points, selectedIndex, onSelectIndex, label }) {
         accessible
         role="img"
         aria-label={label}
-        className="-me-2 flex-1"
+        className="flex-1"
+        // Makes the visible insets equal. They are physical, so they do not mirror.
+        style={{ [isRtl ? 'marginStart' : 'marginEnd']: PLOT_INSETS.left - PLOT_INSETS.right }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         {width > 0 && (

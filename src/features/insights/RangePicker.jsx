@@ -13,7 +13,7 @@ export function RangePicker({ value, isPro, onChange, onPressLocked }) {
   const isOffline = useIsOffline();
 
   return (
-    <ChipGroup aria-label={t('insights.range')}>
+    <ChipGroup scroll aria-label={t('insights.range')}>
       {DAY_COUNTS.map((dayCount) => {
         const label = t('insights.dayCount', { count: dayCount });
         return isPro || dayCount === WEEK_DAY_COUNT ? (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, Card, Icon, Text } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { describePreviousCount, METRICS } from './metrics';
 
@@ -25,6 +26,7 @@ function ChangeBadge({ changePercent }) {
 export function TotalCard({ metric, total, dayCount, selected, onPress }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isNarrow = useIsNarrow();
 
   return (
     <Card
@@ -40,7 +42,7 @@ export function TotalCard({ metric, total, dayCount, selected, onPress }) {
           {t(`insights.totals.${metric}`)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className={isNarrow ? 'items-start' : 'flex-row flex-wrap items-center gap-x-2'}>
         <Text variant="display">{formatNumber(total.currentCount)}</Text>
         <ChangeBadge changePercent={total.changePercent} />
       </View>

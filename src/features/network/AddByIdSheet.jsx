@@ -2,11 +2,10 @@ import * as Clipboard from 'expo-clipboard';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { Button, FormTextField, Sheet, useToast } from '@/components';
+import { SHORT_ID_INPUT_PROPS } from '@/constants/shortIdInputProps';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { FONT_FAMILIES } from '@/theme';
 import { normalizeShortId, parseShortId } from '@/utils/parseShortId';
 
 import { openProfile } from './openProfile';
@@ -14,9 +13,6 @@ import { useOfflineScanStore } from './useOfflineScanStore';
 import { useProfileOutcome } from './useProfileOutcome';
 
 const PLACEHOLDER = '–––– ––––';
-const INPUT_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 19, letterSpacing: 2 };
-// Both types show Latin letters, whatever the keyboard's language is.
-const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
 
 /** Opens the profile of a typed ID. Offline, it saves the ID with the offline scans. */
 export function AddByIdSheet({ visible, onClose }) {
@@ -86,13 +82,8 @@ export function AddByIdSheet({ visible, onClose }) {
         label={t('network.addById.label')}
         hint={isOffline ? t('network.addById.offlineHint') : t('network.addById.hint')}
         placeholder={PLACEHOLDER}
-        style={INPUT_STYLE}
-        ltr
+        {...SHORT_ID_INPUT_PROPS}
         autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType={KEYBOARD_TYPE}
         returnKeyType="go"
         submitBehavior="submit"
         onSubmitEditing={submitForm}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Screen, ScreenHeader, SearchField, SegmentedControl } from '@/components';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSummary } from '@/hooks/useSummary';
 
 import { AddByIdSheet } from './AddByIdSheet';
@@ -15,6 +16,27 @@ import { useOfflineScanStore } from './useOfflineScanStore';
 import { ViewedMeSegment } from './ViewedMeSegment';
 
 const SEGMENTS = ['feed', 'contacts', 'addedMe', 'viewedMe'];
+
+function LookupFields({ onTypeId }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const idLabel = t('network.addById.title');
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-2.5">
+      <SearchField
+        placeholder={t('network.search.title')}
+        onPress={() => router.navigate('/search')}
+        className={isNarrow ? 'flex-1' : 'grow'}
+      />
+      {isNarrow ? (
+        <IconButton icon="keypad" label={idLabel} onPress={onTypeId} />
+      ) : (
+        <SearchField icon="keypad" placeholder={idLabel} onPress={onTypeId} className="grow" />
+      )}
+    </View>
+  );
+}
 
 export function NetworkScreen() {
   const { t } = useTranslation();
@@ -43,19 +65,7 @@ export function NetworkScreen() {
       }
     >
       <View className="gap-3 px-4 pb-2 pt-1">
-        <View className="flex-row flex-wrap gap-2.5">
-          <SearchField
-            placeholder={t('network.search.title')}
-            onPress={() => router.navigate('/search')}
-            className="grow"
-          />
-          <SearchField
-            icon="keypad"
-            placeholder={t('network.addById.title')}
-            onPress={() => setIsIdSheetOpen(true)}
-            className="grow"
-          />
-        </View>
+        <LookupFields onTypeId={() => setIsIdSheetOpen(true)} />
         <SegmentedControl
           value={segment}
           onChange={(value) => router.setParams({ segment: value })}

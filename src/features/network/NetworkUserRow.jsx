@@ -1,31 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton, IconCircle, UserRow } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { openProfile } from './openProfile';
 import { useContactMutations } from './useContactMutations';
 
-// Below this width, in points at 100% text size, a labeled control leaves no room for the name.
-const LABELED_CONTROL_MIN_WIDTH = 360;
-
 function AddContactButton({ user, source, title }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { addContact } = useContactMutations();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < LABELED_CONTROL_MIN_WIDTH;
+  const isNarrow = useIsNarrow();
   const label = t('network.actionForUser', { action: title, name: user.displayName });
   const buttonProps = {
     loading: addContact.isPending,
     disabled: isOffline,
     onPress: () => addContact.mutate({ user, source }),
-    className: isCompact ? 'me-1' : 'me-1 min-w-16',
+    className: isNarrow ? 'me-1' : 'me-1 min-w-16',
   };
 
-  return isCompact ? (
+  return isNarrow ? (
     <IconButton icon="person-add" iconSize={18} label={label} {...buttonProps} />
   ) : (
     <Button variant="tinted" size="small" title={title} aria-label={label} {...buttonProps} />
@@ -48,11 +45,13 @@ function ContactMark() {
  */
 export function NetworkUserRow({ user, source = 'id', addTitle }) {
   const { formatRelativeTime } = useFormatters();
+  // No-break spaces move the age to the next line as a whole.
+  const age = user.occurredAt && formatRelativeTime(user.occurredAt).replaceAll(' ', '\u00A0');
 
   return (
     <UserRow
       user={user}
-      detail={user.occurredAt && formatRelativeTime(user.occurredAt)}
+      detail={age}
       onPress={() => openProfile(user.shortId, source)}
       trailing={addTitle && user.isContact && <ContactMark />}
       accessory={

@@ -1,9 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, FormTextField, Sheet, useToast } from '@/components';
+import { FormTextField, Sheet, SubmitFooter, useToast } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTextRules } from '@/hooks/useTextRules';
 import { normalizeText } from '@/utils/text';
 
@@ -12,7 +11,6 @@ import { usePlaceMutations } from './usePlaceMutations';
 export function RenamePlaceSheet({ place, visible, onClose }) {
   const { t } = useTranslation();
   const getTextRules = useTextRules();
-  const isOffline = useIsOffline();
   const showToast = useToast();
   const { renamePlace } = usePlaceMutations();
   const { control, formState, handleSubmit, reset } = useForm({ values: { name: place.name } });
@@ -41,15 +39,7 @@ export function RenamePlaceSheet({ place, visible, onClose }) {
       isDirty={formState.isDirty}
       onClose={onClose}
       onDismiss={resetForm}
-      footer={
-        <Button
-          size="large"
-          title={t('common.save')}
-          loading={renamePlace.isPending}
-          disabled={isOffline}
-          onPress={submitForm}
-        />
-      }
+      footer={<SubmitFooter title={t('common.save')} mutation={renamePlace} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
@@ -65,7 +55,6 @@ export function RenamePlaceSheet({ place, visible, onClose }) {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      {renamePlace.isError && <ErrorNotice error={renamePlace.error} onRetry={submitForm} />}
     </Sheet>
   );
 }

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, ListRow } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 export function BenefitList() {
   const { t } = useTranslation();
   const { plan, freePlanLimits } = useCurrentUser();
+  const isNarrow = useIsNarrow();
   const benefits = [
     {
       icon: 'infinite',
@@ -37,7 +39,7 @@ export function BenefitList() {
           icon={icon}
           title={title}
           subtitle={plan === 'free' && subtitle}
-          trailing={<Icon name="checkmark" tone="success" />}
+          trailing={!isNarrow && <Icon name="checkmark" tone="success" />}
           className="min-h-[60px]"
         />
       ))}

@@ -12,8 +12,8 @@ export function PaywallHero({ title, message, showLogo = true, isUnlocked = fals
       className="grow rounded-b-[40px] pb-[76px]"
       style={{ paddingTop: insets.top }}
     >
-      <ScreenHeader leading="close" onDark />
-      <View className="-mt-2.5 grow items-center justify-center gap-1 px-6">
+      <ScreenHeader leading="close" onDark className="z-10" />
+      <View className="-mt-8 grow items-center justify-center gap-1 px-6">
         {showLogo && (
           <View className="mb-2.5 h-[76px] w-[76px] items-center justify-center rounded-3xl bg-overlay">
             <Logo size={46} onDark />
@@ -22,7 +22,7 @@ export function PaywallHero({ title, message, showLogo = true, isUnlocked = fals
             )}
           </View>
         )}
-        <Text role="heading" variant="display" tone="onDark" align="center">
+        <Text role="heading" variant="display" tone="onDark" align="center" className="px-10">
           {title}
         </Text>
         <Text variant="section" weight="regular" tone="onDark" align="center">
