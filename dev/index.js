@@ -8,7 +8,7 @@ import { registerApp } from '@/runtime/registerApp';
 import { selectSubject } from './AccountChooser';
 import { createFakeAuth } from './auth.fake';
 import { billing } from './BillingDialog';
-import { enableBrowserDragging } from './enableBrowserDragging';
+import { prepareBrowser } from './prepareBrowser';
 import { createFakePush } from './push.fake';
 import { RootWrapper } from './RootWrapper';
 
@@ -23,7 +23,7 @@ const platformServices =
     ? require('./browserServices').browserServices
     : require('@/services/deviceServices').deviceServices;
 
-if (Platform.OS === 'web') enableBrowserDragging();
+if (Platform.OS === 'web') prepareBrowser();
 
 registerApp({
   ...platformServices,

@@ -18,7 +18,9 @@ async function expectProfileCodeOnShare(page, shortId) {
   await expect.poll(async () => decodeQrCode(await qrCode.screenshot())).toBe(`app://p/${shortId}`);
 }
 
-test('check 1: a new account gets an 8-character ID and its QR code', async ({ openApp }) => {
+test('acceptance check 1: a new account gets an 8-character ID and its QR code', async ({
+  openApp,
+}) => {
   const page = await openApp(null);
 
   await createAccount(page);

@@ -10,12 +10,12 @@ const config = JSON.parse(
     env: { ...process.env, EXPO_OFFLINE: '1' },
   }),
 );
-const manifestPermissions = config._internal.modResults.android.manifest.manifest['uses-permission'].map(
-  ({ $: attributes }) => ({
-    name: attributes['android:name'].replace('android.permission.', ''),
-    isRemoved: attributes['tools:node'] === 'remove',
-  }),
-);
+const manifestPermissions = config._internal.modResults.android.manifest.manifest[
+  'uses-permission'
+].map(({ $: attributes }) => ({
+  name: attributes['android:name'].replace('android.permission.', ''),
+  isRemoved: attributes['tools:node'] === 'remove',
+}));
 
 function listAndroidPermissions({ isRemoved }) {
   return manifestPermissions
@@ -26,7 +26,12 @@ function listAndroidPermissions({ isRemoved }) {
 
 test('Android requests only the permissions in use', () => {
   // Android 12 and older need WRITE_EXTERNAL_STORAGE for Save to photos.
-  expect(listAndroidPermissions({ isRemoved: false })).toEqual(['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  expect(listAndroidPermissions({ isRemoved: false })).toEqual([
+    'CAMERA',
+    'INTERNET',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
 });
 
 test("Android removes the unused permissions of the libraries' manifests", () => {
@@ -36,13 +41,20 @@ test("Android removes the unused permissions of the libraries' manifests", () =>
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
+    'WRITE_SETTINGS',
   ]);
 });
 
 test('iOS declares only the permissions in use', () => {
-  const usageKeys = Object.keys(config.ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const usageKeys = Object.keys(config.ios.infoPlist).filter((key) =>
+    key.endsWith('UsageDescription'),
+  );
 
-  expect(usageKeys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(usageKeys.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 test.each(LANGUAGES)('iOS has the permission prompts in $code', ({ code }) => {

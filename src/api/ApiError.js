@@ -1,20 +1,15 @@
-/**
- * @typedef {import('./schema').components['schemas']} Schemas
- * @typedef {Schemas['ErrorCode'] | 'offline' | 'timeout' | 'network_error'} ApiErrorCode
- */
+/** @typedef {import('./schema').components['schemas']['ErrorCode']} ServerErrorCode */
 
 /** A request that the server refused, or that received no response. */
 export class ApiError extends Error {
   /**
-   * @param {ApiErrorCode} code
-   * @param {{ status?: number, message?: string, fieldErrors?: Schemas['FieldError'][],
-   *   cause?: unknown }} [details]
+   * @param {ServerErrorCode | 'offline' | 'timeout' | 'network_error'} code
+   * @param {{ status?: number, message?: string, cause?: unknown }} [details]
    */
-  constructor(code, { status = null, message = code, fieldErrors = [], cause } = {}) {
+  constructor(code, { status = null, message = code, cause } = {}) {
     super(message, { cause });
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
-    this.fieldErrors = fieldErrors;
   }
 }

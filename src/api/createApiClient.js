@@ -15,7 +15,7 @@ const ERROR_CODES_BY_STATUS = {
 
 function createResponseError(status, body) {
   const code = body?.code ?? ERROR_CODES_BY_STATUS[status] ?? 'internal_error';
-  return new ApiError(code, { status, message: body?.message, fieldErrors: body?.fieldErrors });
+  return new ApiError(code, { status, message: body?.message });
 }
 
 /**

@@ -11,7 +11,11 @@ function waitForAbort(request) {
 }
 
 function createClient(options) {
-  return createApiClient({ baseUrl: 'https://api.example.com', getToken: () => 'token-1', ...options });
+  return createApiClient({
+    baseUrl: 'https://api.example.com',
+    getToken: () => 'token-1',
+    ...options,
+  });
 }
 
 beforeEach(() => {
@@ -35,11 +39,15 @@ test.each([
   expect(fetch.mock.calls[0][0].headers.get('Authorization')).toBe(expectedHeader);
 });
 
-test("rejects with the server's code and field errors", async () => {
-  const body = { code: 'invalid_request', fieldErrors: [{ field: 'bio', rule: 'max=160' }] };
+test("rejects with the server's code and message", async () => {
+  const body = { code: 'invalid_request', message: 'bio exceeds 160 characters' };
   const api = createClient({ fetch: respondWith(400, JSON.stringify(body)) });
 
-  await expect(api.PUT('/me/profile')).rejects.toMatchObject({ name: 'ApiError', status: 400, ...body });
+  await expect(api.PUT('/me/profile')).rejects.toMatchObject({
+    name: 'ApiError',
+    status: 400,
+    ...body,
+  });
 });
 
 test.each([

@@ -43,10 +43,13 @@ export function createSessionStore({ api, queryClient, services }) {
     session: null,
     /** Whether a 401, rather than the user, ended the last session. */
     wasRevoked: false,
-    /** The deep link that sign-in or onboarding interrupted. */
-    pendingPathname: null,
+    /**
+     * The deep link that sign-in or onboarding interrupted.
+     * @type {{ pathname: string, viewerShortId: string | null } | null}
+     */
+    pendingLink: null,
 
-    setPendingPathname: (pendingPathname) => set({ pendingPathname }),
+    setPendingLink: (pendingLink) => set({ pendingLink }),
 
     async restoreSession() {
       try {

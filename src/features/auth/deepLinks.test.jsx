@@ -63,6 +63,17 @@ test('a profile link opens after the sign-in that an expired session requires', 
   expect(await screen.findByText('Jonas Lind')).toBeOnTheScreen();
 });
 
+test('the profile that was open at a 401 is not opened for another account', async () => {
+  const errors = { getProfile: 'unauthorized' };
+  const { api } = await renderApp(PROFILE_PATHNAME, { records, errors });
+  api.records.user = buildUser({ id: '11111111-1111-4111-8111-111111111111', shortId: 'B2C3D4E5' });
+
+  await press('button', 'Continue with Google');
+
+  expect(screen).toHavePathname('/');
+  expect(api.getRequests('getProfile')).toHaveLength(1);
+});
+
 test('a profile link that arrives during Onboarding waits for the form and its input', async () => {
   await renderApp('/', { user: { shortId: null }, records });
   await press('radio', 'Filmmaker');

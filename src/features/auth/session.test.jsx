@@ -52,7 +52,10 @@ describe('sign-out', () => {
     const records = { links: [buildLink({ title: 'Showreel', isPublic: true })] };
     const { api } = await renderWithProviders(<SignOutButton />, { records });
     await pressButton('Sign out');
-    api.records.user = buildUser({ id: '11111111-1111-4111-8111-111111111111', displayName: 'Ana' });
+    api.records.user = buildUser({
+      id: '11111111-1111-4111-8111-111111111111',
+      displayName: 'Ana',
+    });
     api.pause('getLinkLibrary');
 
     await pressButton('Continue with Google');
@@ -71,7 +74,9 @@ describe('a revoked session', () => {
     await advanceTime(CACHE_WRITE_DELAY_MS);
 
     await expectWipedDevice(app);
-    expect(screen.getByText("You've been signed out. Sign in again to continue.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("You've been signed out. Sign in again to continue."),
+    ).toBeOnTheScreen();
   });
 
   test('is noticed when the server closes the socket', async () => {
@@ -111,7 +116,9 @@ describe('a stored session', () => {
   });
 
   test('that cannot be read leads to Sign-in', async () => {
-    const tokenStorage = { readSession: () => Promise.reject(new Error('Keystore key is invalid')) };
+    const tokenStorage = {
+      readSession: () => Promise.reject(new Error('Keystore key is invalid')),
+    };
 
     await renderApp('/', { services: { tokenStorage } });
 
@@ -135,6 +142,18 @@ describe('returning to the foreground', () => {
     expect((await app.services.tokenStorage.readSession()).token).not.toBe('token');
   });
 
+  test('keeps Onboarding open although the server has assigned the ID', async () => {
+    const app = await renderApp('/', { user: { shortId: null } });
+    app.api.records.user.shortId = 'K7M2QX9D';
+
+    await returnAfter(DAY_MS / 2, app);
+    await app.setOffline(true);
+    await app.setOffline(false);
+    await advanceTime(10);
+
+    expect(screen).toHavePathname('/onboarding');
+  });
+
   test('keeps a newer token', async () => {
     const app = await renderApp('/');
 
@@ -156,7 +175,7 @@ describe('returning to the foreground', () => {
 test.each([
   ['Europe/Lisbon', [{ body: { timeZone: 'UTC' } }]],
   ['UTC', []],
-])("on a UTC device, the stored time zone %s causes the updates %j", async (timeZone, expected) => {
+])('on a UTC device, the stored time zone %s causes the updates %j', async (timeZone, expected) => {
   const { api } = await renderApp('/', { user: { timeZone } });
 
   expect(api.getRequests('updateSettings')).toMatchObject(expected);

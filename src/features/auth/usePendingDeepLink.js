@@ -1,18 +1,23 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
 import { useSessionStore } from './useSessionStore';
 
 /** Opens the deep link that sign-in or onboarding interrupted. */
 export function usePendingDeepLink() {
-  const pendingPathname = useSessionStore((state) => state.pendingPathname);
-  const setPendingPathname = useSessionStore((state) => state.setPendingPathname);
+  const { shortId } = useCurrentUser();
+  const pendingLink = useSessionStore((state) => state.pendingLink);
+  const setPendingLink = useSessionStore((state) => state.setPendingLink);
 
   useFocusEffect(
     useCallback(() => {
-      if (pendingPathname === null) return;
-      setPendingPathname(null);
-      router.push(pendingPathname);
-    }, [pendingPathname, setPendingPathname]),
+      if (pendingLink === null) return;
+      setPendingLink(null);
+      // After a 401, another account must not open, and so view, the previous user's screen.
+      const { pathname, viewerShortId } = pendingLink;
+      if (viewerShortId === null || viewerShortId === shortId) router.push(pathname);
+    }, [pendingLink, setPendingLink, shortId]),
   );
 }

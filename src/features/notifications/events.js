@@ -22,7 +22,8 @@ const EVENTS_BY_TYPE = {
     getHref: () => '/applications',
   },
   'contact.added': {
-    changedQueryKeys: [queryKeys.addedMe, queryKeys.summary],
+    // An applicant who adds the poster may now accept the poster's proposals.
+    changedQueryKeys: [queryKeys.addedMe, queryKeys.applications, queryKeys.summary],
     getHref: () => '/network?segment=addedMe',
   },
   'insights.weekly': {

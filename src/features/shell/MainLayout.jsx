@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useState } from 'react';
 
 import { AuthRedirect } from '@/features/auth/AuthRedirect';
 import { usePendingDeepLink } from '@/features/auth/usePendingDeepLink';
@@ -13,10 +14,11 @@ import { useStackOptions } from './useStackOptions';
 
 /** The routes that require a signed-in user who has completed onboarding. */
 export function MainLayout() {
-  const user = useCurrentUser();
+  const shortId = useCurrentUser()?.shortId ?? null;
+  const [initialShortId] = useState(shortId);
   const screenOptions = useStackOptions();
 
-  if (!user?.shortId) return <AuthRedirect />;
+  if (shortId === null) return <AuthRedirect viewerShortId={initialShortId} />;
   return (
     <>
       <Stack screenOptions={screenOptions} />

@@ -17,6 +17,8 @@ const OPTIONS_BY_ROUTE_NAME = {
   'legal/terms': MODAL,
   'links/edit': SHEET,
   'links/paste': SHEET,
+  // On iOS 26, a swipe back from anywhere would take the swipe that shortlists an applicant.
+  'opportunities/[opportunityId]/applicants': { fullScreenGestureEnabled: false },
   paywall: MODAL,
   'proposals/new': SHEET,
   // A card, so that the scanned profile is pushed above it and can be swiped back.
