@@ -29,6 +29,7 @@ function PlatformGlyph({ platform, size, color }) {
 export function PlatformIcon({ platform: platformId, size = 42 }) {
   const { onDark, overlay } = useColors();
   const platform = getPlatform(platformId);
+  const hasGradient = platform.colors.length > 1;
 
   return (
     <View
@@ -40,10 +41,11 @@ export function PlatformIcon({ platform: platformId, size = 42 }) {
         borderRadius: size * CORNER_RADIUS_RATIO,
         backgroundColor: platform.colors[0],
         // Outlines a black tile on the dark theme.
-        boxShadow: `inset 0 0 0 1px ${overlay}`,
+        borderColor: overlay,
+        borderWidth: hasGradient ? 0 : StyleSheet.hairlineWidth,
       }}
     >
-      {platform.colors.length > 1 && (
+      {hasGradient && (
         <LinearGradient
           colors={platform.colors}
           start={{ x: 0, y: 1 }}

@@ -1,10 +1,15 @@
+import { memo } from 'react';
+
 import { Icon } from '@/components';
 
 import { LinkListRow } from './LinkListRow';
 import { useOpenLink } from './useOpenLink';
 
-/** A row that opens `link`. An `accessory` replaces the glyph at its end. */
-export function PublicLinkRow({ link, accessory, ...rowProps }) {
+/**
+ * A row that opens `link`. An `accessory` replaces the glyph at its end. It is memoized because Home
+ * stays mounted under the library and renders after each change there.
+ */
+export const PublicLinkRow = memo(function PublicLinkRow({ link, accessory, ...rowProps }) {
   const openLink = useOpenLink();
   const glyph = link.pinned ? (
     <Icon name="pushpin" size={19} tone="accent" />
@@ -22,4 +27,4 @@ export function PublicLinkRow({ link, accessory, ...rowProps }) {
       {...rowProps}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useMemo, useState } from 'react';
+import { cloneElement, useMemo, useState } from 'react';
 import { Gesture, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
@@ -45,7 +45,7 @@ function createDragProps(isDragging, onDraggingChange) {
  * tracks row indexes, so `data` is held constant during it, and `onReorder(data, { from, to })`
  * receives the data that the indexes refer to.
  */
-export function DraggableList({ data, onReorder, ...listProps }) {
+export function DraggableList({ data, onReorder, refreshControl, ...listProps }) {
   const [drag, setDrag] = useState({ isActive: false, data });
   const handleDraggingChange = useStableCallback((isActive) => {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
@@ -64,6 +64,8 @@ export function DraggableList({ data, onReorder, ...listProps }) {
     <ReorderableList
       data={drag.isActive ? drag.data : data}
       onReorder={handleReorder}
+      // On Android, a downward drag at the top of the list would also pull the control.
+      refreshControl={refreshControl && cloneElement(refreshControl, { enabled: !drag.isActive })}
       shouldUpdateActiveItem
       cellAnimations={CELL_ANIMATIONS}
       {...dragProps}
