@@ -6,8 +6,8 @@ import { LinkListRow } from './LinkListRow';
 import { useOpenLink } from './useOpenLink';
 
 /**
- * A row that opens `link`. An `accessory` replaces the glyph at its end. It is memoized because Home
- * stays mounted under the library and renders after each change there.
+ * A row that opens `link`. An `accessory` replaces the glyph at its end. It is memoized because
+ * Home stays mounted under the library and renders after each change there.
  */
 export const PublicLinkRow = memo(function PublicLinkRow({ link, accessory, ...rowProps }) {
   const openLink = useOpenLink();

@@ -9,33 +9,32 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 
 // Turns off the default fade of the dragged row; DraggableRow raises it with a shadow instead.
 const CELL_ANIMATIONS = { opacity: 1 };
+// In screen heights. The default of 21 would keep about 200 animated rows mounted.
+const WINDOW_SIZE = 5;
+const MIN_ROWS_PER_SCREEN = 5;
 
-function playSelectionHaptic() {
-  Haptics.selectionAsync();
-}
-
-function createDragProps(isDragging, onDraggingChange) {
+function createDragProps(isDragging, { onStart, onMove, onEnd }) {
   return {
-    // The pan activates only during a drag, so it never competes with swipe back or pull to refresh.
+    // The pan is active only in a drag, so it never competes with swipe back or pull to refresh.
     panGesture: Gesture.Pan()
       .manualActivation(true)
       .onTouchesMove((event, stateManager) => {
         'worklet';
         if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
       }),
-    onDragStart: () => {
+    onDragStart: ({ index }) => {
       'worklet';
       isDragging.set(true);
-      scheduleOnRN(onDraggingChange, true);
+      scheduleOnRN(onStart, index);
     },
-    onIndexChange: () => {
+    onIndexChange: ({ index }) => {
       'worklet';
-      scheduleOnRN(playSelectionHaptic);
+      scheduleOnRN(onMove, index);
     },
     onDragEnd: () => {
       'worklet';
       isDragging.set(false);
-      scheduleOnRN(onDraggingChange, false);
+      scheduleOnRN(onEnd);
     },
   };
 }
@@ -46,18 +45,30 @@ function createDragProps(isDragging, onDraggingChange) {
  * receives the data that the indexes refer to.
  */
 export function DraggableList({ data, onReorder, refreshControl, ...listProps }) {
-  const [drag, setDrag] = useState({ isActive: false, data });
-  const handleDraggingChange = useStableCallback((isActive) => {
+  const [drag, setDrag] = useState({ isActive: false, startIndex: 0, data });
+  const [draggedScreenCount, setDraggedScreenCount] = useState(0);
+
+  const onStart = useStableCallback((startIndex) => {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-    setDrag((current) => ({ isActive, data: isActive ? data : current.data }));
+    setDrag({ isActive: true, startIndex, data });
+  });
+  const onMove = useStableCallback((index) => {
+    Haptics.selectionAsync();
+    setDraggedScreenCount(Math.floor(Math.abs(index - drag.startIndex) / MIN_ROWS_PER_SCREEN));
+  });
+  const onEnd = useStableCallback(() => {
+    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    setDrag((current) => ({ ...current, isActive: false }));
   });
   // The list calls the handler that it captured when the drop animation started.
   const handleReorder = useStableCallback((indexes) => onReorder(drag.data, indexes));
+  // Shrinking the window any earlier would render the old order once more after the drop.
+  if (draggedScreenCount > 0 && !drag.isActive && data !== drag.data) setDraggedScreenCount(0);
 
   const isDragging = useSharedValue(false);
   const dragProps = useMemo(
-    () => createDragProps(isDragging, handleDraggingChange),
-    [handleDraggingChange, isDragging],
+    () => createDragProps(isDragging, { onStart, onMove, onEnd }),
+    [isDragging, onEnd, onMove, onStart],
   );
 
   return (
@@ -66,6 +77,8 @@ export function DraggableList({ data, onReorder, refreshControl, ...listProps })
       onReorder={handleReorder}
       // On Android, a downward drag at the top of the list would also pull the control.
       refreshControl={refreshControl && cloneElement(refreshControl, { enabled: !drag.isActive })}
+      // The window grows on both sides with the drag, so that the dragged row stays mounted.
+      windowSize={WINDOW_SIZE + 2 * draggedScreenCount}
       shouldUpdateActiveItem
       cellAnimations={CELL_ANIMATIONS}
       {...dragProps}

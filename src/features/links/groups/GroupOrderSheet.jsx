@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, ListRow, Sheet } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { SCREEN_MARGIN } from '@/theme';
 
 import { DraggableList } from '../drag/DraggableList';
@@ -9,12 +10,14 @@ import { DragHandle } from '../drag/DragHandle';
 
 function GroupOrderRow({ group: { name }, isFirst, isLast, onMove }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   return (
     <DraggableRow isFirst={isFirst} isLast={isLast}>
       <ListRow
+        icon="folder"
         title={name}
         numberOfLines={2}
-        className="min-h-14"
+        className="min-h-14 ps-2"
         accessory={
           <>
             <IconButton
@@ -22,7 +25,7 @@ function GroupOrderRow({ group: { name }, isFirst, isLast, onMove }) {
               iconSize={18}
               variant="plain"
               label={t('links.groups.moveUp', { name })}
-              disabled={isFirst}
+              disabled={isFirst || isOffline}
               onPress={() => onMove(-1)}
             />
             <IconButton
@@ -30,10 +33,10 @@ function GroupOrderRow({ group: { name }, isFirst, isLast, onMove }) {
               iconSize={18}
               variant="plain"
               label={t('links.groups.moveDown', { name })}
-              disabled={isLast}
+              disabled={isLast || isOffline}
               onPress={() => onMove(1)}
             />
-            <DragHandle testID={`drag-handle-${name}`} />
+            <DragHandle testID={`drag-handle-${name}`} disabled={isOffline} />
           </>
         }
       />

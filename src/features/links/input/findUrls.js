@@ -5,7 +5,9 @@ import { parseHttpsUrl } from './url';
 // of Markdown end a run, and so does a comma or semicolon that another address follows.
 const TOKEN_PATTERN =
   /(?:(?!\]\(|[,;](?:https?:|www\.|[a-z\d-]{1,63}\.[a-z]{2,24}\/))[^\s<>"“”„«»`|،、，。])+/giu;
-const URL_START_PATTERN = /https?:\/\/|[@\p{L}\p{N}][@\p{L}\p{M}\p{N}_+-]{0,63}\.[\p{L}\p{N}]/iu;
+// A scheme or a dotted name. It includes "@", so that a mention or an email is rejected whole.
+const URL_START_PATTERN =
+  /https?:\/\/|\b(?![a-z]{0,12}https?:)[a-z]{2,12}:\/\/|[@\p{L}\p{N}][@\p{L}\p{M}\p{N}_+-]{0,63}\.[\p{L}\p{N}]/iu;
 const PUNCTUATION_PATTERN = /[.,;:!?'’*…।؟\uFE0F\p{Extended_Pictographic}]/u;
 // A bare host is distinguished from "notes.txt" or "sample.maker" by its top-level domain.
 const COMMON_TLD_PATTERN =
@@ -26,7 +28,7 @@ function trimUrlEnd(text) {
 }
 
 function isUrl(text) {
-  if (/^(?:https?:\/\/|www\.)/i.test(text)) return true;
+  if (/^(?:[a-z]+:\/\/|www\.)/i.test(text)) return true;
   const url = parseHttpsUrl(text);
   if (!url) return false;
   return (

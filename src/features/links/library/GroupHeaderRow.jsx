@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Badge, CardRow, Checkbox, Icon, IconButton, Text, Touchable } from '@/components';
 
@@ -26,11 +27,21 @@ export const GroupHeaderRow = memo(function GroupHeaderRow({
   const title = name ?? t('links.groups.ungrouped');
   const badgeLabel = t(`links.visibility.${visibility}`);
   const tapsLabel = t('links.tapCount', { count: tapCount });
+  const isSelecting = isSelected !== undefined;
   const isEmpty = visibility === 'empty';
 
   return (
     <CardRow isFirst isLast={isCollapsed || isEmpty} className="mt-3">
-      <View className="flex-row items-center">
+      <View className={twMerge('flex-row items-center', isSelecting && 'pe-3.5')}>
+        {isSelecting && (
+          <Checkbox
+            label={t('links.selection.group', { name: title })}
+            checked={isSelected}
+            disabled={isEmpty}
+            onChange={(isChecked) => onSelect(groupId, isChecked)}
+            className="-me-3 ms-1"
+          />
+        )}
         <Touchable
           aria-label={[title, badgeLabel, tapsLabel].join(', ')}
           aria-expanded={!isCollapsed}
@@ -57,7 +68,7 @@ export const GroupHeaderRow = memo(function GroupHeaderRow({
             </Text>
           </View>
         </Touchable>
-        {isSelected === undefined ? (
+        {!isSelecting && (
           <IconButton
             icon="ellipsis-horizontal"
             iconSize={18}
@@ -65,13 +76,6 @@ export const GroupHeaderRow = memo(function GroupHeaderRow({
             label={t('links.groups.options', { name: title })}
             disabled={isOffline}
             onPress={() => onOpenMenu(groupId)}
-          />
-        ) : (
-          <Checkbox
-            label={t('links.selection.group', { name: title })}
-            checked={isSelected}
-            disabled={isEmpty}
-            onChange={(isChecked) => onSelect(groupId, isChecked)}
           />
         )}
       </View>

@@ -11,12 +11,9 @@ import { buildRows } from './buildRows';
 import { GroupHeaderRow } from './GroupHeaderRow';
 import { LibraryLinkRow } from './LibraryLinkRow';
 
-// In screen heights. The default of 21 would keep about 200 animated rows mounted.
-const WINDOW_SIZE = 5;
-
 const getRowKey = (row) => row.key;
 
-/** The groups and links of `library`. With `searchResults`, groups are open and links cannot move. */
+/** The rows of `library`. With `searchResults`, groups are open and links cannot move. */
 export function LibraryList({
   library,
   searchResults,
@@ -95,7 +92,6 @@ export function LibraryList({
       keyExtractor={getRowKey}
       renderItem={renderRow}
       onReorder={actions.moveLink}
-      windowSize={WINDOW_SIZE}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -25,7 +25,7 @@ function CollapseAllChip({ groups }) {
 }
 
 /** The free plan's usage and the actions on the whole library, above its first row. */
-export function LibraryToolbar({ library: { groups, links }, onStartSelection }) {
+export function LibraryToolbar({ library: { groups, links }, isSelecting, onStartSelection }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isOffline = useIsOffline();
@@ -51,13 +51,13 @@ export function LibraryToolbar({ library: { groups, links }, onStartSelection })
         <Chip
           icon="clipboard-outline"
           label={t('links.paste.title')}
-          disabled={isOffline}
+          disabled={isOffline || isSelecting}
           onPress={pasteLinks}
         />
         <Chip
           icon="checkmark-circle-outline"
           label={t('links.actions.select')}
-          disabled={isOffline || links.length === 0}
+          disabled={isOffline || isSelecting || links.length === 0}
           onPress={onStartSelection}
         />
         {groups.length > 0 && <CollapseAllChip groups={groups} />}

@@ -48,7 +48,15 @@ export function LinkLibraryScreen() {
 
   function renderListHeader() {
     if (isEmpty) return <EmptyLibrary />;
-    if (!results) return <LibraryToolbar library={library} onStartSelection={startSelection} />;
+    if (!results) {
+      return (
+        <LibraryToolbar
+          library={library}
+          isSelecting={Boolean(selectedLinks)}
+          onStartSelection={startSelection}
+        />
+      );
+    }
     return (
       <SearchSummary
         resultCount={results.length}

@@ -1,6 +1,6 @@
 /**
- * Returns where the link in row `from` belongs when it is dropped at row index `to`: in the group of
- * the nearest header above it. A collapsed group receives it at its end.
+ * Returns where the link in row `from` belongs when it is dropped at row index `to`: in the group
+ * of the nearest header above it. A collapsed group receives it at its end.
  * @param {import('./buildRows').Row[]} rows
  * @param {{ from: number, to: number }} indexes
  * @returns {{ header: import('./buildRows').HeaderRow | undefined, nextLinkId: string | null,

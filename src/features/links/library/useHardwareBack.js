@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 
 import { useStableCallback } from '@/hooks/useStableCallback';
 
-/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the focused screen. */
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useHardwareBack(isEnabled, onBack) {
   const handleBack = useStableCallback(() => {
     onBack();

@@ -12,7 +12,7 @@ import { getDropTarget } from './getDropTarget';
 
 const getIds = (records) => records.map(({ id }) => id);
 
-/** Returns the library's optimistic actions. Each reports a failure in a toast that offers Retry. */
+/** Returns the library's optimistic actions. Each reports a failure in a toast with Retry. */
 export function useLibraryActions() {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -38,7 +38,13 @@ export function useLibraryActions() {
   }
 
   function confirmDeletion(title, message) {
-    return confirm({ title, message, confirmTitle: t('common.delete'), destructive: true });
+    return confirm({
+      icon: 'trash',
+      title,
+      message,
+      confirmTitle: t('common.delete'),
+      destructive: true,
+    });
   }
 
   return {

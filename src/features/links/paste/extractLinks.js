@@ -21,8 +21,9 @@ const PLATFORM_IDS_BY_NAME = new Map([
   ['twitter', 'x'],
   ['yt', 'youtube'],
 ]);
-// A line break, or the punctuation between the entries of a one-line bio: "IG: @a | YT: @b".
-const LINE_SEPARATOR_PATTERN = /[\r\n\u2028]| [•·] |[|,;/] (?=\p{L}{1,20}(?:: | [@+]))/u;
+// A line break, or what separates the entries of a one-line bio such as "Editor | IG: @a YT: @b".
+const LINE_SEPARATOR_PATTERN =
+  /[\r\n\u2028]| [•·] |[|,;/] (?=\p{L}{1,20}(?:: | [@+]))| (?<=(?:^|[\s:])@\S{1,100} )/u;
 // Bullets, emoji, numbering, opening quotes and separators before a line's text.
 const LINE_PREFIX_PATTERN = /^(?:[^\p{L}\p{N}@]|\d{1,3}[.)]\s)+/u;
 const TRAILING_SEPARATOR_PATTERN = /[\s:|,;=<>→"*[\](\p{Pd}]{1,40}$/u;
@@ -82,7 +83,10 @@ function parseLine(line) {
  * @returns {{ links: DetectedLink[], invalidEntries: InvalidEntry[] }}
  */
 export function extractLinks(text) {
-  const entries = removeInvisibleMarks(text).split(LINE_SEPARATOR_PATTERN).flatMap(parseLine);
+  const entries = removeInvisibleMarks(text)
+    .replaceAll('&amp;', '&')
+    .split(LINE_SEPARATOR_PATTERN)
+    .flatMap(parseLine);
   const linksByKey = new Map();
   const invalidEntries = [];
 

@@ -16,6 +16,7 @@ test.each([
   ['Arabic prose', 'تابعني \u200Fx.com/sample، ومتجري \u2066example.com/shop\u2069؟'],
   ['Hindi prose', 'x.com/sample और example.com/shop।'],
   ['a named handle', 'Twitter: @sample\nexample.com/shop'],
+  ['a line that continues after a handle', 'X: @sample and example.com/shop'],
   ['a one-line bio', 'Filmmaker | X @sample | Shop: example.com/shop'],
   ['repeated links', 'x.com/sample twitter.com/Sample example.com/shop www.example.com/shop/'],
 ])('finds the links in %s', (format, text) => {
@@ -30,6 +31,8 @@ test.each([
   ['Ko-fi\tsamplemaker', 'https://ko-fi.com/samplemaker'],
   ['WhatsApp: +1 (202) 555-0123', 'https://wa.me/12025550123'],
   ['sample.substack.com', 'https://sample.substack.com/'],
+  ['Shophttps://example.com/a', 'https://example.com/a'],
+  ['<a href="https://example.com/?a=1&amp;b=2">', 'https://example.com/?a=1&b=2'],
   ['My site is example.de!', 'https://example.de/'],
   ['https://example.com/wiki/Reel_(film)', 'https://example.com/wiki/Reel_(film)'],
   ['https://example.com/maps/@38.7,-9.1,12z', 'https://example.com/maps/@38.7,-9.1,12z'],
@@ -64,6 +67,7 @@ test.each([
   ['WhatsApp: 0171 2345678', 'country_code_required'],
   ['X: @sample.maker', 'invalid_handle'],
   ['Discord: samplemaker', 'url_required'],
+  ['ftp://example.com/files', 'invalid_url'],
   ['@sample.maker', 'platform_required'],
   ['https://user:secret@example.com', 'invalid_url'],
 ])('reports %j as %s', (text, errorCode) => {
