@@ -1,9 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
-import { renderWithProviders } from '@test/renderApp';
+import { advanceTime, renderWithProviders } from '@test/renderApp';
 
+import { Sheet } from '../overlays/Sheet';
 import { SearchField } from './SearchField';
 import { TextField } from './TextField';
 
@@ -32,6 +33,19 @@ test('TextField announces its error', async () => {
   await renderWithProviders(<TextField label="Name" error="Enter a name." />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
+});
+
+test('autoFocus in a Sheet waits until the sheet has opened', async () => {
+  await renderWithProviders(
+    <Sheet visible title="Rename">
+      <TextField label="Name" autoFocus />
+    </Sheet>,
+  );
+  expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+
+  await advanceTime(200);
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });
 
 test('Clear empties a SearchField', async () => {

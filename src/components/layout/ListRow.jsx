@@ -31,8 +31,9 @@ export function ListRow({
     <Container
       onPress={onPress}
       className={twMerge(
-        'min-h-11 flex-row items-center gap-3 px-3.5 py-2.5',
-        accessory && 'flex-1 pe-1',
+        'min-h-11 flex-row items-center gap-3 py-2.5',
+        // In a mirrored layout `px-*` would override `pe-*`, so the two are never combined.
+        accessory ? 'flex-1 pe-1 ps-3.5' : 'px-3.5',
         className,
       )}
       {...containerProps}

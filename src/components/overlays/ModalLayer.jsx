@@ -15,6 +15,10 @@ export function useIsModalVisible() {
   return useContext(ModalContext).isVisible;
 }
 
+export function useIsInModal() {
+  return useContext(ModalContext).modalId !== null;
+}
+
 /** Follows `visible` through the phases 'closed', 'open', 'exiting' and 'dismissing'. */
 function useModalPhase(visible, onDismiss) {
   const [phase, setPhase] = useState('closed');

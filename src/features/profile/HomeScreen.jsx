@@ -7,8 +7,10 @@ import { invalidateQueries, queryKeys } from '@/api/queryKeys';
 import {
   Button,
   ButtonRow,
-  EmptyState,
+  Card,
   IconButton,
+  IconCircle,
+  ListRow,
   Logo,
   PaginatedList,
   Screen,
@@ -37,13 +39,17 @@ function HomeHeader({ linkCount }) {
     <>
       <ProfileCard user={user}>
         <ButtonRow>
-          <Button icon="qr-code" title={t('share.title')} onPress={() => router.push('/share')} />
+          <Button
+            icon="qr-code"
+            title={t('share.title')}
+            onPress={() => router.navigate('/share')}
+          />
           <Button
             variant="secondary"
             icon="pencil"
             title={t('profile.edit.title')}
             disabled={isOffline}
-            onPress={() => router.push('/edit-profile')}
+            onPress={() => router.navigate('/edit-profile')}
           />
         </ButtonRow>
       </ProfileCard>
@@ -53,37 +59,40 @@ function HomeHeader({ linkCount }) {
         action={{
           title: t('profile.home.preview'),
           disabled: isOffline,
-          onPress: () => router.push(`/p/${user.shortId}`),
+          onPress: () => router.navigate(`/p/${user.shortId}`),
         }}
       />
     </>
   );
 }
 
+/** More compact than an EmptyState, so that its button is clear of the tab bar without scrolling. */
 function NoPublicLinks({ hasPrivateLinks }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { addLink } = useAddLink();
 
-  return hasPrivateLinks ? (
-    <EmptyState
-      icon="lock-closed"
-      title={t('profile.home.emptyTitle')}
-      message={t('profile.home.allPrivateMessage')}
-      action={{ title: t('profile.home.manageLinks'), onPress: () => router.push('/links') }}
-    />
-  ) : (
-    <EmptyState
-      icon="link"
-      title={t('profile.home.emptyTitle')}
-      message={t('profile.home.emptyMessage')}
-      action={{
-        icon: 'add',
-        title: t('profile.home.addLink'),
-        disabled: isOffline,
-        onPress: () => addLink(),
-      }}
-    />
+  return (
+    <Card className="gap-3">
+      <ListRow
+        leading={<IconCircle icon={hasPrivateLinks ? 'lock-closed' : 'link'} size={44} />}
+        title={t('profile.home.emptyTitle')}
+        subtitle={
+          hasPrivateLinks ? t('profile.home.allPrivateMessage') : t('profile.home.emptyMessage')
+        }
+        className="p-0"
+      />
+      {hasPrivateLinks ? (
+        <Button title={t('profile.home.manageLinks')} onPress={() => router.navigate('/links')} />
+      ) : (
+        <Button
+          icon="add"
+          title={t('profile.home.addLink')}
+          disabled={isOffline}
+          onPress={() => addLink()}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -108,7 +117,7 @@ export function HomeScreen() {
             <IconButton
               icon="settings-outline"
               label={t('profile.home.settings')}
-              onPress={() => router.push('/settings')}
+              onPress={() => router.navigate('/settings')}
             />
           }
         />

@@ -42,19 +42,19 @@ export function HomeShortcuts({ linkCount }) {
       icon: 'link',
       title: t('profile.home.links'),
       subtitle: formatUsage(linkCount, freePlanLimits.linkCount),
-      onPress: () => router.push('/links'),
+      onPress: () => router.navigate('/links'),
     },
     {
       icon: 'location',
       title: t('profile.home.places'),
       subtitle: formatUsage(summary?.placeCount, freePlanLimits.placeCount),
-      onPress: () => router.push('/places'),
+      onPress: () => router.navigate('/places'),
     },
     {
       icon: 'bookmark',
       title: t('profile.home.bookmarks'),
       subtitle: formatUsage(summary?.bookmarkCount),
-      onPress: () => router.push('/bookmarks'),
+      onPress: () => router.navigate('/bookmarks'),
     },
   ];
 

@@ -32,7 +32,7 @@ export function ProfileActions({ profile, source }) {
             icon="paper-plane"
             title={t('profile.view.sendProposal')}
             disabled={isOffline}
-            onPress={() => router.push({ pathname: '/proposals/new', params: user })}
+            onPress={() => router.navigate({ pathname: '/proposals/new', params: user })}
           />
         )}
       </ButtonRow>

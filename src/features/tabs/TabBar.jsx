@@ -100,7 +100,7 @@ export function TabBar({ state, navigation, bottomOffset }) {
         iconSize={28}
         variant="primary"
         label={t('tabs.scan')}
-        onPress={() => router.push('/scan')}
+        onPress={() => router.navigate('/scan')}
         style={{ width: TAB_BAR_HEIGHT, height: TAB_BAR_HEIGHT, boxShadow: shadows.floating }}
       />
     </View>
