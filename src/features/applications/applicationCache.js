@@ -16,22 +16,22 @@ export function isApplicationUnavailable(error) {
   return error?.code === 'application_withdrawn' || error?.code === 'not_found';
 }
 
-/**
- * Writes `changes` that the server has stored to every cached copy of the application `id`.
- * A fetch in flight may have read the earlier values and would restore them, so it is restarted.
- */
-export async function updateCachedApplication(queryClient, id, changes) {
-  const fetchingQueries = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.applications, fetchStatus: 'fetching' });
-  const fetchingFilter = { predicate: (query) => fetchingQueries.includes(query) };
+/** Writes `changes` that the server has stored to every cached copy of the application `id`. */
+export function updateCachedApplication(queryClient, id, changes) {
   const applyChanges = (application) =>
     application?.id === id ? { ...application, ...changes } : application;
 
-  await queryClient.cancelQueries(fetchingFilter);
-  queryClient.setQueryData(getApplicationKey(id), applyChanges);
-  queryClient.setQueriesData({ queryKey: LISTS_KEY }, (data) =>
-    mapPageItems(data, (items) => items.map(applyChanges)),
-  );
-  queryClient.invalidateQueries(fetchingFilter);
+  function writeChanges() {
+    queryClient.setQueryData(getApplicationKey(id), applyChanges);
+    queryClient.setQueriesData({ queryKey: LISTS_KEY }, (data) =>
+      mapPageItems(data, (items) => items.map(applyChanges)),
+    );
+  }
+
+  writeChanges();
+  // A fetch in flight may have read the earlier values, so the write is repeated after it succeeds.
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.applications, fetchStatus: 'fetching' })
+    .forEach((query) => query.promise.then(writeChanges, () => {}));
 }

@@ -28,6 +28,7 @@ import {
  */
 
 const MUTATION_KEY = ['decision'];
+const COUNT_REFETCH_DELAY_MS = 2000;
 
 export const DECISION_ICONS = { submitted: 'arrow-undo', shortlisted: 'star', declined: 'close' };
 
@@ -47,13 +48,28 @@ export function applyDecisions(application, decisions) {
 
 async function storeDecision(queryClient, { application, status }) {
   const { id, opportunityId } = application;
-  await updateCachedApplication(queryClient, id, { status });
+  updateCachedApplication(queryClient, id, { status });
   queryClient.setQueryData(
     getOpportunityKey(opportunityId),
     (opportunity) => opportunity && moveApplicantCount(opportunity, application.status, status),
   );
   // Only the server knows the application's index in the lists of its new status.
-  invalidateQueries(queryClient, [getApplicationListKey(opportunityId, { status })]);
+  // Invalidation alone would not restart a list's first fetch.
+  const queryKey = getApplicationListKey(opportunityId, { status });
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey });
+}
+
+let countRefetchTimer;
+
+/** Refetches the counts and badges once after a series of decisions. */
+function scheduleCountRefetch(queryClient) {
+  queryClient.invalidateQueries({ queryKey: queryKeys.opportunities, refetchType: 'none' });
+  clearTimeout(countRefetchTimer);
+  countRefetchTimer = setTimeout(() => {
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
+    invalidateQueries(queryClient, [queryKeys.opportunities, queryKeys.summary]);
+  }, COUNT_REFETCH_DELAY_MS);
 }
 
 function useSaveDecision() {
@@ -82,14 +98,9 @@ function useSaveDecision() {
         action: isApplicationUnavailable(error) ? undefined : retryAction,
       });
       // After a timeout the server may have stored the decision.
-      invalidateQueries(queryClient, [queryKeys.applications]);
+      invalidateQueries(queryClient, [queryKeys.applications, queryKeys.opportunities]);
     },
-    onSettled: () => {
-      const isLastDecision = queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 1;
-      if (isLastDecision) {
-        invalidateQueries(queryClient, [queryKeys.opportunities, queryKeys.summary]);
-      }
-    },
+    onSettled: () => scheduleCountRefetch(queryClient),
   });
   return saveDecision;
 }

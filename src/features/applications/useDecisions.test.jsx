@@ -68,6 +68,18 @@ test('decisions made faster than the server responds are all stored', async () =
   expect(screen.getByText('All reviewed')).toBeOnTheScreen();
 });
 
+test('a series of decisions refetches the counts once', async () => {
+  const { api } = await renderThreeApplicants();
+  await screen.findByText('Ana');
+  const initialRequestCount = api.getRequests('getOpportunity').length;
+
+  await pressButton('Decline Ana');
+  await pressButton('Shortlist Ben');
+  await advanceTime(2000);
+
+  expect(api.getRequests('getOpportunity')).toHaveLength(initialRequestCount + 1);
+});
+
 test('a refetch does not revert a pending decision', async () => {
   const { api, emitEvent } = await renderThreeApplicants();
   api.pause('updateApplication');

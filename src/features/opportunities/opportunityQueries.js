@@ -20,7 +20,7 @@ export function useOpenOpportunities(filters) {
 }
 
 export function useOwnOpportunities() {
-  // Under the review screen the list would be refetched after each decision; it waits for focus.
+  // Decisions only mark this list as stale. Subscribing again on focus refetches it.
   const subscribed = useIsFocused();
   return usePaginatedQuery({ queryKey: OWN_LIST_KEY, path: '/me/opportunities', subscribed });
 }

@@ -28,8 +28,8 @@ function useSaveNote({ id, applicant }) {
         params: { path: { id } },
         body: { reviewNote: normalizeText(text) },
       }),
-    onSuccess: async (_, text) => {
-      await updateCachedApplication(queryClient, id, { reviewNote: normalizeText(text) });
+    onSuccess: (_, text) => {
+      updateCachedApplication(queryClient, id, { reviewNote: normalizeText(text) });
       removeDraft(id, text);
     },
     onError: (error, text) => {
