@@ -12,9 +12,9 @@ export function OwnApplicationStatus({ application, poster }) {
 
   return (
     <Card className="pt-1.5">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="min-h-11 flex-row items-center justify-between gap-x-2">
         <ApplicationStatusBadge status={application.status} />
-        <WithdrawButton application={application} className="-me-2" />
+        <WithdrawButton application={application} className="-me-2 shrink" />
       </View>
       <Text>
         {t(`applications.own.explanations.${application.status}`, { name: poster.displayName })}

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,9 @@ import { ApplicantList } from './ApplicantList';
 import { EmptyApplicantList } from './EmptyApplicantList';
 import { ReviewMenu } from './ReviewMenu';
 import { ReviewProgress, ReviewProgressSkeleton } from './ReviewProgress';
+
+// Since iOS 26 a swipe anywhere on a screen goes back, which would compete with a card's swipe.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function ApplicantsScreen() {
   const { t } = useTranslation();
@@ -61,6 +64,7 @@ export function ApplicantsScreen() {
       scroll={false}
       header={<ScreenHeader title={t('applications.review.title')} actions={headerActions} />}
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <View className="gap-2.5 px-4 pb-2">
         {isSearchVisible && (
           <SearchField

@@ -6,7 +6,6 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withDelay,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -63,7 +62,11 @@ export function DecisionSwipe({ application, onDecide, children }) {
   // The list recycles this component for other applications.
   useLayoutEffect(() => offset.set(0), [id, offset]);
 
-  const reportDecision = (status) => onDecide(application, status);
+  function reportDecision(status) {
+    // Visible only when the decision fails before the list has removed the card.
+    offset.set(withDelay(RETURN_DELAY_MS, withTiming(0, SLIDE_TIMING)));
+    onDecide(application, status);
+  }
 
   const panGesture = Gesture.Pan()
     .withTestId(`swipe-${id}`)
@@ -81,11 +84,7 @@ export function DecisionSwipe({ application, onDecide, children }) {
         return;
       }
       offset.set(
-        withSequence(
-          withTiming(dragSign * width, SLIDE_TIMING, () => scheduleOnRN(reportDecision, status)),
-          // Visible only when the decision fails before the list has removed the card.
-          withDelay(RETURN_DELAY_MS, withTiming(0, SLIDE_TIMING)),
-        ),
+        withTiming(dragSign * width, SLIDE_TIMING, () => scheduleOnRN(reportDecision, status)),
       );
     });
 

@@ -12,6 +12,7 @@ import {
   Sheet,
   Text,
   useDiscardGuard,
+  useToast,
 } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -24,15 +25,11 @@ function pickFields({ kind = 'hiring', title = '', description = '', category = 
   return { kind, title: normalizeText(title), description: normalizeText(description), category };
 }
 
-// An invalid text field takes focus. The category cannot, and the keyboard would cover its error.
-function revealCategoryError(errors) {
-  if (!errors.title && !errors.description) Keyboard.dismiss();
-}
-
 /** The editor, filled from the optional opportunity `source`. `mutation` takes the four fields. */
 export function OpportunityForm({ title, submitTitle, source, mutation, onSaved }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const showToast = useToast();
   const isOffline = useIsOffline();
   const form = useForm({ defaultValues: pickFields(source) });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
@@ -43,10 +40,19 @@ export function OpportunityForm({ title, submitTitle, source, mutation, onSaved 
     onSaved();
   }
 
-  const showPreview = form.handleSubmit(() => setIsPreviewVisible(true), revealCategoryError);
+  // An invalid text field takes focus. The category cannot, and its error may be off the screen.
+  function reportCategoryError(errors) {
+    if (errors.title || errors.description) return;
+    showToast({ tone: 'danger', message: errors.category.message });
+  }
+
+  const showPreview = form.handleSubmit(() => {
+    Keyboard.dismiss();
+    setIsPreviewVisible(true);
+  }, reportCategoryError);
   const submitForm = form.handleSubmit(
     (values) => mutation.mutate(pickFields(values), { onSuccess: leaveForm }),
-    revealCategoryError,
+    reportCategoryError,
   );
 
   return (

@@ -13,29 +13,29 @@ function ApplicantCounts({ summary }) {
   const applicantCount = countApplicants(summary);
 
   return (
-    <View className="flex-1 flex-row flex-wrap items-center gap-2">
-      <View className="max-w-full grow flex-row items-center gap-2">
-        {applicantCount > 0 && <AvatarStack users={recentApplicants} />}
-        <Text variant="caption" tone="secondary" className="shrink">
-          {applicantCount > 0
-            ? t('opportunities.hiring.applicantCount', { count: applicantCount })
-            : t('opportunities.hiring.noApplicants')}
-        </Text>
-      </View>
-      <View className="max-w-full flex-row flex-wrap gap-1.5">
+    <View className="flex-row items-center gap-2">
+      {applicantCount > 0 && <AvatarStack users={recentApplicants} />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+        <View className="max-w-full">
+          <Text variant="caption" tone="secondary">
+            {applicantCount > 0
+              ? t('opportunities.hiring.applicantCount', { count: applicantCount })
+              : t('opportunities.hiring.noApplicants')}
+          </Text>
+          {shortlistedCount > 0 && (
+            <Text variant="caption" weight="semibold" tone="warning">
+              {t('opportunities.hiring.shortlistedCount', { count: shortlistedCount })}
+            </Text>
+          )}
+        </View>
         {submittedCount > 0 && (
           <Badge
             tone="accent"
             label={t('opportunities.hiring.newCount', { count: submittedCount })}
           />
         )}
-        {shortlistedCount > 0 && (
-          <Badge
-            tone="warning"
-            label={t('opportunities.hiring.shortlistedCount', { count: shortlistedCount })}
-          />
-        )}
       </View>
+      <Icon name="chevron-forward" size={18} tone="secondary" />
     </View>
   );
 }
@@ -51,10 +51,7 @@ export function OwnOpportunityCard({ opportunity }) {
         <OpportunityStatusBadge status={opportunity.status} />
       </OpportunityBadgeRow>
       <Text variant="section">{opportunity.title}</Text>
-      <View className="flex-row items-center gap-1.5">
-        <ApplicantCounts summary={opportunity.applicantSummary} />
-        <Icon name="chevron-forward" size={18} tone="secondary" />
-      </View>
+      <ApplicantCounts summary={opportunity.applicantSummary} />
     </Card>
   );
 }
