@@ -63,6 +63,14 @@ defineScene('applicants-swipe', async (scene) => {
 
 defineScene('applicants-shortlisted', (scene) => openTab(scene, 'shortlisted'));
 
+defineScene('applicants-shortlist-end', async (scene) => {
+  const { page, t } = scene;
+  await openTab(scene, 'shortlisted');
+  await page
+    .getByRole('button', { name: t('applications.declineRest.title') })
+    .scrollIntoViewIfNeeded();
+});
+
 defineScene('applicants-declined-offline', async (scene) => {
   await openTab(scene, 'declined');
   await setOffline(scene.page, true);

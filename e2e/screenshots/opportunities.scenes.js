@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { failRequests, setOffline } from '../support/network';
+import { failRequests, setOffline, stubResponse } from '../support/network';
 import { defineScene } from './defineScene';
 import { findListItem } from './findListItem';
 
@@ -63,6 +63,12 @@ defineScene('crew', async ({ page, open, user }) => {
   const { title } = await findListItem(user, '/opportunities');
   await open(CREW_PATH);
   await page.getByText(title).first().waitFor();
+});
+
+defineScene('crew-empty', async ({ page, t, open }) => {
+  await stubResponse(page, 'GET /opportunities', { items: [], nextCursor: null });
+  await open(CREW_PATH);
+  await page.getByText(t('opportunities.crew.emptyTitle')).waitFor();
 });
 
 defineScene('crew-categories', async ({ page, t, open }) => {

@@ -34,7 +34,6 @@ export function DecisionButton({ application, status, size, onDecide }) {
       icon={isPrimary ? DECISION_ICONS.shortlisted : undefined}
       title={t(`applications.decisions.${status}.title`)}
       aria-label={label}
-      className="grow"
       {...pressProps}
     />
   );

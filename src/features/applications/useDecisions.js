@@ -30,7 +30,7 @@ import {
 const MUTATION_KEY = ['decision'];
 const COUNT_REFETCH_DELAY_MS = 2000;
 
-export const DECISION_ICONS = { submitted: 'arrow-undo', shortlisted: 'star', declined: 'close' };
+export const DECISION_ICONS = { submitted: 'file-tray', shortlisted: 'star', declined: 'close' };
 
 /** @returns {Decision[]} The decisions that the server has not confirmed, oldest first. */
 export function usePendingDecisions() {

@@ -10,13 +10,13 @@ import {
   Screen,
   ScreenHeader,
   SkeletonList,
+  UnavailableState,
   useGoBack,
 } from '@/components';
 import { ApplySheet } from '@/features/applications/own/ApplySheet';
 import { OwnApplicationStatus } from '@/features/applications/own/OwnApplicationStatus';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
 import { openProfile } from '@/features/network/openProfile';
-import { UnavailableState } from '@/features/workspace/UnavailableState';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { OpportunityMenu } from './hiring/OpportunityMenu';

@@ -12,10 +12,13 @@ export const getOpportunityKey = (id) => [...queryKeys.opportunities, 'detail', 
 
 /** Other users' open opportunities that match `filters`: `{ q, kind, category }`. */
 export function useOpenOpportunities(filters) {
+  // No event reports a new or closed opportunity. Subscribing again on focus refetches the list.
+  const subscribed = useIsFocused();
   return usePaginatedQuery({
     queryKey: [...queryKeys.opportunities, 'open', filters],
     path: '/opportunities',
     params: { query: filters },
+    subscribed,
   });
 }
 

@@ -3,17 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
-  ErrorNotice,
   FormTextField,
   ListRow,
   SheetScreen,
+  SubmitFooter,
   useDiscardGuard,
   useGoBack,
   useToast,
 } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTextRules } from '@/hooks/useTextRules';
 import { formatShortId } from '@/utils/formatShortId';
 import { normalizeText } from '@/utils/text';
@@ -25,7 +23,6 @@ export function ProposalComposerScreen() {
   const { shortId = '', displayName = formatShortId(shortId) } = useLocalSearchParams();
   const goBack = useGoBack();
   const showToast = useToast();
-  const isOffline = useIsOffline();
   const getTextRules = useTextRules();
   const sendProposal = useSendProposal();
   const { control, formState, handleSubmit, setFocus } = useForm({
@@ -57,17 +54,12 @@ export function ProposalComposerScreen() {
     <SheetScreen
       title={t('proposals.composer.title')}
       footer={
-        <>
-          <ErrorNotice error={sendProposal.error} />
-          <Button
-            size="large"
-            icon="paper-plane"
-            title={t('proposals.composer.send')}
-            loading={sendProposal.isPending}
-            disabled={isOffline}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitFooter
+          mutation={sendProposal}
+          icon="paper-plane"
+          title={t('proposals.composer.send')}
+          onPress={submitForm}
+        />
       }
     >
       <ListRow

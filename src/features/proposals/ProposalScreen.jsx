@@ -2,9 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryView, Screen, ScreenHeader, SkeletonList, useGoBack } from '@/components';
+import {
+  IconButton,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SkeletonList,
+  UnavailableState,
+  useGoBack,
+} from '@/components';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
-import { UnavailableState } from '@/features/workspace/UnavailableState';
 
 import { ProposalActions } from './ProposalActions';
 import { ProposalDetails } from './ProposalDetails';

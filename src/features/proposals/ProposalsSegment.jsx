@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, EmptyState, PaginatedList } from '@/components';
+import { Chip, ChipGroup, EmptyState, PaginatedList, ShareCodeEmptyState } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { ProposalCard } from './ProposalCard';
@@ -15,15 +15,10 @@ function EmptyInbox() {
   const { proposalPolicy } = useCurrentUser();
 
   return (
-    <EmptyState
+    <ShareCodeEmptyState
       icon={DIRECTION_ICONS.received}
       title={t('proposals.emptyInbox.title')}
       message={t(`proposals.emptyInbox.policies.${proposalPolicy}`)}
-      action={{
-        title: t('proposals.emptyInbox.shareCode'),
-        icon: 'qr-code',
-        onPress: () => router.push('/share'),
-      }}
       secondaryAction={{
         title: t('proposals.emptyInbox.changePolicy'),
         onPress: () => router.push('/settings'),

@@ -8,10 +8,10 @@ import {
   FormScreen,
   QueryPlaceholder,
   SkeletonList,
+  UnavailableState,
   useGoBack,
 } from '@/components';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
-import { UnavailableState } from '@/features/workspace/UnavailableState';
 
 import { isApplicationUnavailable } from '../applicationCache';
 import { DecisionButton, NEXT_STATUSES } from '../DecisionButton';

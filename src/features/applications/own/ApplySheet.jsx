@@ -1,10 +1,9 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, FormTextField, Sheet, SwitchRow, useToast } from '@/components';
+import { FormTextField, Sheet, SubmitFooter, SwitchRow, useToast } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTextRules } from '@/hooks/useTextRules';
 import { normalizeText } from '@/utils/text';
 
@@ -14,7 +13,6 @@ import { useCreateApplication } from './ownApplicationQueries';
 export function ApplySheet({ opportunity, visible, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isOffline = useIsOffline();
   const getTextRules = useTextRules();
   const { proposalPolicy } = useCurrentUser();
   const createApplication = useCreateApplication(opportunity.id);
@@ -47,17 +45,12 @@ export function ApplySheet({ opportunity, visible, onClose }) {
       onClose={onClose}
       onDismiss={resetForm}
       footer={
-        <>
-          <ErrorNotice error={createApplication.error} />
-          <Button
-            size="large"
-            icon="paper-plane"
-            title={t('applications.apply.send')}
-            loading={createApplication.isPending}
-            disabled={isOffline}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitFooter
+          mutation={createApplication}
+          icon="paper-plane"
+          title={t('applications.apply.send')}
+          onPress={submitForm}
+        />
       }
     >
       <FormTextField

@@ -63,9 +63,8 @@ export const ApplicantCard = memo(function ApplicantCard({ application, onOpen, 
           </Text>
         </Touchable>
         <View className="flex-row flex-wrap items-center gap-y-1 pb-3.5 pe-3.5 ps-2.5">
-          {/* The links take the spare width, so the buttons grow only on a line of their own. */}
-          <ApplicantLinks links={applicant.links} className="grow-[999]" />
-          <View className="max-w-full grow flex-row flex-wrap gap-1.5 ps-0.5">
+          <ApplicantLinks links={applicant.links} />
+          <View className="max-w-full grow flex-row flex-wrap justify-end gap-1.5">
             {nextStatuses.map((status) => (
               <DecisionButton
                 key={status}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Touchable } from '@/components';
 import { getLinkTitle } from '@/features/links/getLinkTitle';
@@ -8,12 +7,12 @@ import { PlatformIcon } from '@/features/links/PlatformIcon';
 import { useOpenLink } from '@/features/links/useOpenLink';
 
 /** An applicant's public links as icons that open them. */
-export function ApplicantLinks({ links, className }) {
+export function ApplicantLinks({ links }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
 
   return (
-    <View className={twMerge('flex-row', className)}>
+    <View className="flex-row">
       {links.map((link, index) => (
         // The index lets a recycled card reuse these views.
         <Touchable

@@ -1,11 +1,17 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Screen, ScreenHeader, SearchField, SegmentedControl } from '@/components';
+import {
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SegmentedControl,
+  UnavailableState,
+} from '@/components';
 import { COUNT_FIELDS } from '@/features/opportunities/applicantSummary';
-import { UnavailableState } from '@/features/workspace/UnavailableState';
 import { useSearchText } from '@/hooks/useSearchText';
 
 import { useApplicants } from '../useApplicants';
@@ -13,9 +19,6 @@ import { ApplicantList } from './ApplicantList';
 import { EmptyApplicantList } from './EmptyApplicantList';
 import { ReviewMenu } from './ReviewMenu';
 import { ReviewProgress, ReviewProgressSkeleton } from './ReviewProgress';
-
-// Since iOS 26 a swipe anywhere on a screen goes back, which would compete with a card's swipe.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function ApplicantsScreen() {
   const { t } = useTranslation();
@@ -64,7 +67,6 @@ export function ApplicantsScreen() {
       scroll={false}
       header={<ScreenHeader title={t('applications.review.title')} actions={headerActions} />}
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <View className="gap-2.5 px-4 pb-2">
         {isSearchVisible && (
           <SearchField

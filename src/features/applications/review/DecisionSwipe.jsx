@@ -99,7 +99,7 @@ export function DecisionSwipe({ application, onDecide, children }) {
         .map((status) => (
           <SwipeBackdrop key={status} status={status} offset={offset} />
         ))}
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <GestureDetector gesture={panGesture}>
         <Animated.View style={slideStyle}>{children}</Animated.View>
       </GestureDetector>
     </View>

@@ -9,7 +9,7 @@ const ILLUSTRATIONS = {
   noApplicants: { icon: 'people' },
   submitted: { icon: 'checkmark-done', tone: 'success' },
   shortlisted: { icon: 'star', tone: 'warning' },
-  declined: { icon: 'file-tray' },
+  declined: { icon: 'archive' },
 };
 
 function getEmptyReason(summary, filters) {

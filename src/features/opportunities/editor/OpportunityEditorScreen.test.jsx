@@ -45,6 +45,16 @@ test('an empty form names each missing field', async () => {
   expect(api.getRequests('createOpportunity')).toEqual([]);
 });
 
+test('a missing category, which cannot take focus, is reported in a toast', async () => {
+  await openEditor();
+  await fillField('Title', 'Stills on set');
+  await fillField('Description', 'One day in Lisbon.');
+
+  await pressButton('Post');
+
+  expect(screen.getByRole('status', { name: /Choose the kind of creator/ })).toBeOnTheScreen();
+});
+
 test('a title over the limit is counted, kept and not sent', async () => {
   const { api } = await openFilledEditor();
   const title = '🎬'.repeat(81);
