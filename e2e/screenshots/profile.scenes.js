@@ -95,3 +95,10 @@ defineScene('profile-view-unavailable', async ({ page, t, open }) => {
   await open('/p/ZZZZZZZZ');
   await page.getByText(t('profile.view.unavailableTitle')).waitFor();
 });
+
+defineScene('profile-view-add-failed', async ({ page, t, open, signInUser }) => {
+  await failRequests(page, 'PUT /contacts/*');
+  await open(`/p/${(await signInUser('layla')).shortId}`);
+  await getButton(page, t('profile.view.addContact')).click();
+  await getButton(page, t('common.retry')).waitFor();
+});

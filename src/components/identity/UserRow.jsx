@@ -12,7 +12,7 @@ export function UserRow({ user, detail, ...rowProps }) {
     <ListRow
       leading={<Avatar user={user} />}
       title={user.displayName}
-      subtitle={[category, detail].filter(Boolean).join(' · ')}
+      subtitle={[category, detail].filter(Boolean).join(t('components.separator'))}
       numberOfLines={2}
       {...rowProps}
     />

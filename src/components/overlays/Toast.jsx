@@ -54,19 +54,17 @@ function ToastCard({ message, tone = 'success', icon = TONES[tone].icon, action 
     <Animated.View style={enterStyle}>
       <View className="rounded-2xl bg-toast" style={{ boxShadow: shadows.floating }}>
         {/* The card is dark in both themes, so its content takes the Indigo colors. */}
-        <ThemeScope name="indigo" className="min-h-[52px] flex-row items-center gap-2.5 pe-2 ps-4">
-          <Icon name={icon} tone={TONES[tone].iconTone} />
-          <Text role="status" className="flex-1 py-3 pe-2">
-            {message}
-          </Text>
-          {action && (
-            <Button
-              variant="text"
-              title={action.title}
-              onPress={runAction}
-              className="max-w-[45%]"
-            />
-          )}
+        <ThemeScope
+          name="indigo"
+          className="flex-row flex-wrap items-center justify-end py-1 pe-2 ps-4"
+        >
+          <View className="min-h-11 grow basis-48 flex-row items-center gap-2.5">
+            <Icon name={icon} tone={TONES[tone].iconTone} />
+            <Text role="status" className="flex-1 py-2 pe-2">
+              {message}
+            </Text>
+          </View>
+          {action && <Button variant="text" title={action.title} onPress={runAction} />}
         </ThemeScope>
       </View>
     </Animated.View>

@@ -30,7 +30,7 @@ function ContactCard({ user, exportRef }) {
     () => buildContactCard(user, library ? getPublicLinks(library) : []),
     [library, user],
   );
-  const titles = links.map((link) => getLinkTitle(link, t)).join(' · ');
+  const titles = links.map((link) => getLinkTitle(link, t)).join(t('components.separator'));
 
   return (
     <>
