@@ -20,7 +20,7 @@ const TRANSITION_DURATION_MS = 500;
 
 /** Overrides the user's language and theme in responses, so that variants can share an account. */
 async function overrideUserSettings(page, locale) {
-  await page.context().route(
+  await page.route(
     (url) => url.origin === API_URL && USER_PATH_PATTERN.test(url.pathname),
     async (route) => {
       const response = await route.fetch();
@@ -93,7 +93,6 @@ export function defineScene(name, prepareScene) {
       }
     } finally {
       expect.soft(consoleProblems, 'console errors and warnings').toEqual([]);
-      await page.context().unrouteAll({ behavior: 'ignoreErrors' });
     }
   });
 }

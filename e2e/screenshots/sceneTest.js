@@ -22,13 +22,19 @@ export const test = baseTest.extend({
       });
       context.setDefaultTimeout(actionTimeout);
       context.setDefaultNavigationTimeout(project.timeout);
-      await use(await createDevicePage(context));
+      const page = await createDevicePage(context);
+      await page.goto(BLANK_PATH);
+      await use(page);
       await context.close();
     },
     { scope: 'worker' },
   ],
 
   async page({ workerPage: page }, use) {
+    await use(page);
+    page.removeAllListeners('console');
+    page.removeAllListeners('pageerror');
+    // Leaving the app first cancels its stalled requests, which unrouteAll would send.
     await page.goto(BLANK_PATH);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.context().clearPermissions();
@@ -36,9 +42,5 @@ export const test = baseTest.extend({
       localStorage.clear();
       sessionStorage.clear();
     });
-    await use(page);
-    await page.context().unrouteAll({ behavior: 'ignoreErrors' });
-    page.removeAllListeners('console');
-    page.removeAllListeners('pageerror');
   },
 });
