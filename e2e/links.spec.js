@@ -22,7 +22,7 @@ async function dragBelow(page, title, targetTitle) {
   await endDrag();
 }
 
-test('an Instagram handle becomes a link with its URL and icon', async ({
+test('acceptance check 2: an Instagram handle becomes a URL with its icon', async ({
   createUser,
   openApp,
 }) => {
@@ -37,7 +37,10 @@ test('an Instagram handle becomes a link with its URL and icon', async ({
   await expect(row.getByText(String.fromCodePoint(brandGlyphs.instagram))).toBeVisible();
 });
 
-test('Add opens the paywall for a free user with 10 links', async ({ createUser, openApp }) => {
+test('acceptance check 3: Add opens the paywall for a free user with 10 links', async ({
+  createUser,
+  openApp,
+}) => {
   const owner = await createUser();
   await createLinks(owner, buildTitles(10));
   const page = await openApp(owner, '/links');
@@ -48,7 +51,7 @@ test('Add opens the paywall for a free user with 10 links', async ({ createUser,
   expect(await fetchTitles(owner)).toHaveLength(10);
 });
 
-test('a private link is absent from the profile that another user opens', async ({
+test('acceptance check 4: another user does not see a private link', async ({
   createUser,
   openApp,
 }) => {
@@ -66,7 +69,7 @@ test('a private link is absent from the profile that another user opens', async 
   await expect(viewerPage.getByRole('link')).toHaveText([/Portfolio/]);
 });
 
-test('a cold start in airplane mode shows the cached links read-only', async ({
+test('acceptance check 12: a cold start in airplane mode shows cached links read-only', async ({
   createUser,
   openApp,
 }) => {

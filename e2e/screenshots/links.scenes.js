@@ -1,4 +1,4 @@
-import { getRow, startDrag } from '../support/links';
+import { getRow } from '../support/links';
 import { failRequests, setOffline, stallRequests } from '../support/network';
 import { defineScene } from './defineScene';
 
@@ -6,7 +6,8 @@ import { defineScene } from './defineScene';
 function defineLibraryScene(name, prepareScene) {
   defineScene(`links-${name}`, async ({ page, open, t }) => {
     await open('/links');
-    await getRow(page, 'Drafts').click();
+    // A click would scroll the list on a small screen.
+    await getRow(page, 'Drafts').dispatchEvent('click');
     const pressButton = (key, values) =>
       page
         .getByRole('button', { name: t(key, values), exact: true })
@@ -16,9 +17,18 @@ function defineLibraryScene(name, prepareScene) {
   });
 }
 
+/** Drags by mouse: the DevTools session of a touch drag would reset the shared page's safe areas. */
+async function dragLink(page, title, distance) {
+  const handle = page.getByTestId(`drag-handle-${title}`);
+  await handle.hover();
+  const { x, y, height } = await handle.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2 + distance, { steps: 20 });
+}
+
 defineLibraryScene('library', async () => {});
 
-defineLibraryScene('drag', ({ page }) => startDrag(page, 'Instagram', 32));
+defineLibraryScene('drag', ({ page }) => dragLink(page, 'Instagram', 24));
 
 defineLibraryScene('offline', async ({ page, t }) => {
   await setOffline(page, true);
@@ -27,8 +37,8 @@ defineLibraryScene('offline', async ({ page, t }) => {
 
 defineLibraryScene('order-failed', async ({ page, t }) => {
   await failRequests(page, 'PUT /links/order');
-  const endDrag = await startDrag(page, 'Instagram', 80);
-  await endDrag();
+  await dragLink(page, 'Instagram', 90);
+  await page.mouse.up();
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
 });
 

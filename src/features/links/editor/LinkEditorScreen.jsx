@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, SheetScreen } from '@/components';
+import { QueryView, SheetScreen, UnavailableState } from '@/components';
 
 import { PasteLinksForm } from '../paste/PasteLinksForm';
 import { useLinkLibrary } from '../useLinkLibrary';
@@ -24,9 +24,7 @@ export function LinkEditorScreen() {
   if (!library || (linkId && !link)) {
     return (
       <SheetScreen title={linkId ? t('links.editor.editTitle') : t('links.editor.newTitle')}>
-        <QueryView query={query}>
-          {() => <EmptyState plain icon="unlink" title={t('common.noLongerAvailable')} />}
-        </QueryView>
+        <QueryView query={query}>{() => <UnavailableState plain />}</QueryView>
       </SheetScreen>
     );
   }

@@ -43,9 +43,9 @@ describe('the platform picker', () => {
     await userEvent.paste(screen.getByRole('searchbox'), text);
   }
 
-  test('lists 30 platforms in addition to the 4 common ones', async () => {
+  test('lists 30 platforms', async () => {
     await searchPlatforms('');
-    expect(within(screen.getByLabelText('Platform')).getAllByRole('radio')).toHaveLength(34);
+    expect(within(screen.getByTestId('platform-grid')).getAllByRole('radio')).toHaveLength(30);
   });
 
   test.each([

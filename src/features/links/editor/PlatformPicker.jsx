@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { EmptyState, Icon, SearchField, Sheet } from '@/components';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { foldText } from '@/utils/text';
 
 import { PlatformIcon } from '../PlatformIcon';
 import { getPlatform, getPlatformName, PLATFORMS } from '../platforms';
 import { PlatformTile } from './PlatformTile';
-
-const COMMON_PLATFORMS = PLATFORMS.slice(0, 4);
-const FOUR_COLUMN_MIN_WIDTH = 375;
 
 function PlatformOptions({ platforms, value, onChange, className }) {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ function PlatformOptions({ platforms, value, onChange, className }) {
 
 function PlatformSearch({ value, onChange }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [searchText, setSearchText] = useState('');
   // The hosts make former names searchable, such as "twitter".
   const platforms = PLATFORMS.filter((platform) =>
@@ -45,12 +43,12 @@ function PlatformSearch({ value, onChange }) {
         placeholder={t('links.picker.search')}
       />
       {platforms.length > 0 ? (
-        <View className="flex-row flex-wrap">
+        <View testID="platform-grid" className="flex-row flex-wrap">
           <PlatformOptions
             platforms={platforms}
             value={value}
             onChange={onChange}
-            className={width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 'w-1/3' : 'w-1/4'}
+            className={isNarrow ? 'w-1/3' : 'w-1/4'}
           />
         </View>
       ) : (
@@ -70,10 +68,11 @@ function PlatformSearch({ value, onChange }) {
 export function PlatformPicker({ value, onChange }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const commonPlatforms = PLATFORMS.slice(0, useIsNarrow() ? 3 : 4);
   const selectedPlatform = getPlatform(value);
-  const platforms = COMMON_PLATFORMS.includes(selectedPlatform)
-    ? COMMON_PLATFORMS
-    : COMMON_PLATFORMS.with(-1, selectedPlatform);
+  const platforms = commonPlatforms.includes(selectedPlatform)
+    ? commonPlatforms
+    : commonPlatforms.with(-1, selectedPlatform);
 
   function openSheet() {
     Keyboard.dismiss();
@@ -91,7 +90,7 @@ export function PlatformPicker({ value, onChange }) {
         platforms={platforms}
         value={value}
         onChange={onChange}
-        className="min-w-[19%] shrink grow"
+        className="min-w-[17%] shrink grow"
       />
       <PlatformTile
         icon={
@@ -102,7 +101,7 @@ export function PlatformPicker({ value, onChange }) {
         label={t('links.picker.all')}
         aria-label={t('links.picker.title')}
         onPress={openSheet}
-        className="min-w-[19%] shrink grow"
+        className="min-w-[17%] shrink grow"
       />
       <Sheet
         fill

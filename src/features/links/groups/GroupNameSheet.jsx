@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { TextPromptSheet } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { useClientId } from '@/hooks/useClientId';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { createGroup, renameGroup } from '../data/libraryChanges';
 import { useLibraryMutation } from '../data/useLibraryMutation';
-import { TextPromptSheet } from '../TextPromptSheet';
 
 /** Renames `group`, or creates a group without it. `onSaved` receives the group's ID and name. */
 export function GroupNameSheet({ visible, group, groups, onClose, onSaved }) {

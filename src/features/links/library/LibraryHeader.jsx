@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton, ScreenHeader, Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { useAddLink } from '../useAddLink';
 
-// Below this width, relative to the text size, a long title and a labeled button do not both fit.
+// The width at which the longest translated title fits beside a labeled button.
 const FULL_LAYOUT_MIN_WIDTH = 375;
 
 export function LibraryHeader({ hasActions, isSearchOpen, onToggleSearch }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { addLink } = useAddLink();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = hasActions && width / fontScale < FULL_LAYOUT_MIN_WIDTH;
+  const isCompact = useIsNarrow(FULL_LAYOUT_MIN_WIDTH) && hasActions;
   const addProps = { icon: 'add', disabled: isOffline, onPress: () => addLink() };
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/components';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { DraggableRow } from '../drag/DraggableRow';
 import { DragHandle } from '../drag/DragHandle';
@@ -28,10 +29,11 @@ export const LibraryLinkRow = memo(function LibraryLinkRow({
   const { t } = useTranslation();
   const title = getLinkTitle(link, t);
   const isSelecting = isSelected !== undefined;
-  const details = [
-    link.isPublic ? t('links.visibility.public') : t('links.visibility.private'),
-    (link.isPublic || link.tapCount > 0) && t('links.tapCount', { count: link.tapCount }),
-  ].filter(Boolean);
+  const visibility = link.isPublic ? t('links.visibility.public') : t('links.visibility.private');
+  const taps = t('links.tapCount', { count: link.tapCount });
+  // The short form leaves "Public" to the icon, and omits the taps of a private link.
+  const hasShortDetails = useIsNarrow() || (!link.isPublic && link.tapCount === 0);
+  const shortDetails = link.isPublic ? taps : visibility;
 
   const controls = (
     <>
@@ -54,7 +56,7 @@ export const LibraryLinkRow = memo(function LibraryLinkRow({
       <LinkListRow
         link={link}
         checked={isSelected}
-        aria-label={[title, formatDisplayUrl(link.url), ...details].join(', ')}
+        aria-label={[title, formatDisplayUrl(link.url), visibility, taps].join(', ')}
         onPress={() => (isSelecting ? onSelect([link], !isSelected) : onOpenMenu(link))}
         onLongPress={() => onSelect([link], !isSelected)}
         accessory={<>{!isSelecting && controls}</>}
@@ -67,7 +69,7 @@ export const LibraryLinkRow = memo(function LibraryLinkRow({
         <View className="flex-row items-center gap-1 pt-0.5">
           <Icon name={link.isPublic ? 'earth' : 'lock-closed'} size={12} tone="secondary" />
           <Text variant="badge" weight="regular" tone="secondary" className="shrink">
-            {details.join(' · ')}
+            {hasShortDetails ? shortDetails : t('links.library.details', { visibility, taps })}
           </Text>
         </View>
       </LinkListRow>

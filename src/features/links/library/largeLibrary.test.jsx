@@ -1,5 +1,6 @@
 import { buildLinkGroup, buildLinks } from '@test/fixtures/links';
 import { getRowTitles, renderLibrary } from '@test/linkLibrary';
+import { pressButton } from '@test/userActions';
 
 import { LinkListRow } from '../LinkListRow';
 

@@ -105,7 +105,7 @@ describe('a failed move', () => {
     await renderLibrary({ errors: { reorderLinks: 'internal_error' } });
     await dragRow(1, 2);
     expect(getFirstTitles(3)).toEqual(['Social', 'Showreel', 'Instagram']);
-    expect(screen.getByText(/^The previous order was restored/)).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't save. The previous order is back.")).toBeOnTheScreen();
   });
 
   test('can be retried after a timeout', async () => {

@@ -21,13 +21,13 @@ export function useLibraryActions() {
   const { mutateAsync } = useLibraryMutation();
 
   // The callbacks of mutate() would run only for the last of several overlapping changes.
-  function saveChange(change, failureKey = 'links.library.changeFailed') {
+  function saveChange(change, failureMessage) {
     mutateAsync(change).catch((error) => {
       if (error.code === 'unauthorized') return;
       showToast({
         tone: 'danger',
-        message: t(failureKey, { reason: getErrorMessage(error) }),
-        action: { title: t('common.retry'), onPress: () => saveChange(change, failureKey) },
+        message: failureMessage ?? getErrorMessage(error),
+        action: { title: t('common.retry'), onPress: () => saveChange(change, failureMessage) },
       });
     });
   }
@@ -67,7 +67,7 @@ export function useLibraryActions() {
     moveLink(rows, { from, to }) {
       const { header, nextLinkId, index } = getDropTarget(rows, { from, to });
       const move = { linkId: rows[from].link.id, groupId: header?.groupId ?? null, nextLinkId };
-      saveChange(changes.moveLink(move), 'links.library.orderFailed');
+      saveChange(changes.moveLink(move), t('links.library.orderFailed'));
 
       if (header?.isCollapsed) return showMovedToast(header.name);
       const group = header?.name ?? t('links.groups.ungrouped');
@@ -79,7 +79,7 @@ export function useLibraryActions() {
     moveGroup(groups, { from, to }) {
       const nextGroupId = groups.toSpliced(from, 1)[to]?.id ?? null;
       const change = changes.moveGroup({ groupId: groups[from].id, nextGroupId });
-      saveChange(change, 'links.library.orderFailed');
+      saveChange(change, t('links.library.orderFailed'));
     },
 
     /** Resolves to whether the user confirmed. */

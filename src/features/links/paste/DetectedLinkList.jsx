@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, FieldLabel, IconButton, Text } from '@/components';
+import { Card, FieldLabel, IconButton, Text, TextPromptSheet } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 
 import { getLinkTitle } from '../getLinkTitle';
 import { LinkListRow } from '../LinkListRow';
-import { TextPromptSheet } from '../TextPromptSheet';
 
 /** The links of useLinkReview, each with a checkbox and an editable title. */
 export function DetectedLinkList({ links, onUpdate }) {
