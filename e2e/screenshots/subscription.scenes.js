@@ -5,7 +5,7 @@ async function openPaywall(
   { page, t, open, createUser },
   { reason = 'links', offerResponse = 'succeed' } = {},
 ) {
-  await page.addInitScript(
+  await page.evaluate(
     (response) => localStorage.setItem('dev.billing.offerResponse', response),
     offerResponse,
   );

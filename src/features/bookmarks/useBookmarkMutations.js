@@ -33,6 +33,12 @@ export function useBookmarkMutations() {
     invalidateQueries(queryClient, [queryKeys.bookmarks, queryKeys.summary]);
   }
 
+  function handleError(error) {
+    showErrorToast(error);
+    // A request that timed out may have been applied, and a refused link may have turned private.
+    invalidateQueries(queryClient, [queryKeys.bookmarks, queryKeys.feed, queryKeys.summary]);
+  }
+
   const createMutation = useMutation({
     scope: MUTATION_SCOPE,
     mutationFn: (body) => api.POST('/bookmarks', { body }),
@@ -44,7 +50,7 @@ export function useBookmarkMutations() {
     },
     onError: (error, { linkId }) => {
       setCachedBookmarkId(queryClient, linkId, null);
-      showErrorToast(error);
+      handleError(error);
     },
   });
 
@@ -61,7 +67,7 @@ export function useBookmarkMutations() {
     },
     onError: (error, { id, linkId }) => {
       setCachedBookmarkId(queryClient, linkId, id);
-      showErrorToast(error);
+      handleError(error);
     },
   });
 

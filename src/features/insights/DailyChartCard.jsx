@@ -59,7 +59,8 @@ export function DailyChartCard({ metric, dailyCounts }) {
       {/* A screen reader steps through the days here, as touch does on the chart. */}
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t('insights.chart.selectedDay')}
         aria-valuemin={1}
         aria-valuemax={points.length}

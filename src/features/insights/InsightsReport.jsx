@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ShareCodeEmptyState } from '@/features/network/ShareCodeEmptyState';
+import { ShareCodeEmptyState } from '@/components';
 
 import { DailyChartCard } from './DailyChartCard';
 import { METRICS } from './metrics';

@@ -27,6 +27,9 @@ export function InsightsSegment() {
     queryKey: [...queryKeys.insights, dayCount],
     queryFn: ({ signal }) =>
       api.GET('/insights', { params: { query: { days: dayCount } }, signal }),
+    // Views and taps send no event, so the counts are read again on every return to the tab.
+    subscribed: isFocused,
+    staleTime: 0,
   });
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);

@@ -57,7 +57,7 @@ describe('chart', () => {
   it('selects the peak at first', async () => {
     await renderInsights();
 
-    expect(await screen.findByRole('slider')).toHaveAccessibilityValue({
+    expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({
       text: 'Thu, Mar 5, 6 views, 4 the week before',
     });
   });
@@ -67,7 +67,7 @@ describe('chart', () => {
 
     await touchChart(12);
 
-    expect(screen.getByRole('slider')).toHaveTextContent('0 views0 the week beforeSun, Mar 1');
+    expect(screen.getByRole('adjustable')).toHaveTextContent('0 views0 the week beforeSun, Mar 1');
   });
 
   it('puts today on the left in Arabic', async () => {
@@ -75,12 +75,12 @@ describe('chart', () => {
 
     await touchChart(12);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 7 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 7 });
   });
 
   it('steps through the days with a screen reader, up to today', async () => {
     await renderInsights();
-    const slider = await screen.findByRole('slider');
+    const slider = await screen.findByRole('adjustable');
 
     for (let step = 0; step < 3; step += 1) {
       fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
@@ -126,6 +126,19 @@ describe('on Pro', () => {
     await renderInsights({ user: PRO_USER, records: { topLinks: [buildTopLink()] } });
 
     expect(await screen.findByRole('listitem', { name: 'Showreel, 38 taps' })).toBeOnTheScreen();
+  });
+
+  it('reads the top links again on return to the tab', async () => {
+    const { api } = await renderInsights({
+      user: PRO_USER,
+      records: { topLinks: [buildTopLink()] },
+    });
+    await pressControl('tab', 'Home');
+    api.records.topLinks[0].title = 'Reel';
+
+    await pressControl('tab', 'Workspace');
+
+    expect(await screen.findByRole('listitem', { name: 'Reel, 38 taps' })).toBeOnTheScreen();
   });
 
   it('locks the ranges when the server reports that Pro lapsed', async () => {

@@ -1,10 +1,10 @@
-import * as Clipboard from 'expo-clipboard';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, Sheet, useToast } from '@/components';
 import { SHORT_ID_INPUT_PROPS } from '@/constants/shortIdInputProps';
+import { PasteButton } from '@/features/links/PasteButton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { normalizeShortId, parseShortId } from '@/utils/parseShortId';
 
@@ -37,9 +37,8 @@ export function AddByIdSheet({ visible, onClose }) {
     return t(`network.addById.errors.${errorCode}`, { length: normalizeShortId(input).length });
   }
 
-  async function pasteInput() {
-    const text = await Clipboard.getStringAsync();
-    if (text) setValue('input', parseShortId(text).shortId ?? text, { shouldValidate: true });
+  function pasteInput(text) {
+    setValue('input', parseShortId(text).shortId ?? text, { shouldValidate: true });
   }
 
   function submitInput({ input }) {
@@ -87,14 +86,7 @@ export function AddByIdSheet({ visible, onClose }) {
         returnKeyType="go"
         submitBehavior="submit"
         onSubmitEditing={submitForm}
-        accessory={
-          <Button
-            variant="text"
-            size="small"
-            title={t('network.addById.paste')}
-            onPress={pasteInput}
-          />
-        }
+        accessory={<PasteButton variant="text" size="small" onPaste={pasteInput} />}
       />
     </Sheet>
   );

@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from '@/api/queryKeys';
+import { ShareCodeEmptyState } from '@/components';
 import { useApi } from '@/hooks/useApi';
 import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 
 import { NetworkUserList } from './NetworkUserList';
-import { ShareCodeEmptyState } from './ShareCodeEmptyState';
 
 export function AddedMeSegment({ unseenCount }) {
   const { t } = useTranslation();
@@ -18,6 +18,7 @@ export function AddedMeSegment({ unseenCount }) {
   const query = usePaginatedQuery({
     queryKey: queryKeys.addedMe,
     path: '/network/added-me',
+    subscribed: isFocused,
     // The badge may count people that a cached list does not contain yet.
     staleTime: 0,
   });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from '@/api/queryKeys';
@@ -15,6 +15,7 @@ export function ContactsSegment({ header }) {
     queryKey: [...queryKeys.contacts, searchText],
     path: '/contacts',
     params: { query: { q: searchText || undefined } },
+    subscribed: useIsFocused(),
   });
   const hasNoContacts = !text && !searchText && query.isSuccess && query.items.length === 0;
 

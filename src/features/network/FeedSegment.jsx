@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,7 +35,11 @@ function FeedCard({ item: { owner, link, publishedAt } }) {
 
 export function FeedSegment({ header }) {
   const { t } = useTranslation();
-  const query = usePaginatedQuery({ queryKey: queryKeys.feed, path: '/network/feed' });
+  const query = usePaginatedQuery({
+    queryKey: queryKeys.feed,
+    path: '/network/feed',
+    subscribed: useIsFocused(),
+  });
 
   return (
     <PaginatedList

@@ -1,15 +1,19 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { queryKeys } from '@/api/queryKeys';
-import { SectionHeader } from '@/components';
+import { SectionHeader, ShareCodeEmptyState } from '@/components';
 import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 
 import { NetworkUserList } from './NetworkUserList';
-import { ShareCodeEmptyState } from './ShareCodeEmptyState';
 
 export function ViewedMeSegment() {
   const { t } = useTranslation();
-  const query = usePaginatedQuery({ queryKey: queryKeys.viewedMe, path: '/network/viewed-me' });
+  const query = usePaginatedQuery({
+    queryKey: queryKeys.viewedMe,
+    path: '/network/viewed-me',
+    subscribed: useIsFocused(),
+  });
 
   return (
     <NetworkUserList

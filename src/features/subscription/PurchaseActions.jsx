@@ -33,19 +33,18 @@ export function PurchaseActions({ offerQuery, purchase: { runAction, runningActi
   const isOffline = useIsOffline();
   const offer = offerQuery.data;
   const isUnavailable = offer === null;
+  const isPaid = outcome === 'receiptUnsent';
 
   return (
     <View className="gap-3">
       {outcome in TONES_BY_OUTCOME && <OutcomeNotice outcome={outcome} />}
-      <OfferCard offerQuery={offerQuery} />
+      {!isPaid && <OfferCard offerQuery={offerQuery} />}
       {isUnavailable ? (
         <Button size="large" title={t('subscription.continueFree')} onPress={goBack} />
       ) : (
         <Button
           size="large"
-          title={
-            outcome === 'receiptUnsent' ? t('subscription.activate') : t('subscription.subscribe')
-          }
+          title={isPaid ? t('subscription.activate') : t('subscription.subscribe')}
           loading={runningAction === 'subscribe'}
           disabled={!offer || isOffline || runningAction === 'restore'}
           onPress={() => runAction('subscribe')}
