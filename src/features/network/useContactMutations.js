@@ -9,7 +9,7 @@ import { useApi } from '@/hooks/useApi';
 import { useOfflineScanStore } from './useOfflineScanStore';
 
 /** Patches the cache instead of refetching, because reading a profile records a view. */
-function setCachedIsContact(queryClient, shortId, isContact) {
+export function setCachedIsContact(queryClient, shortId, isContact) {
   const updateUser = (user) => (user?.shortId === shortId ? { ...user, isContact } : user);
 
   queryClient.setQueryData([...queryKeys.profiles, shortId], updateUser);
