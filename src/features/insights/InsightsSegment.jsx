@@ -36,8 +36,8 @@ export function InsightsSegment() {
 
   // The server responds with pro_required if Pro lapsed after the user was last read.
   useEffect(() => {
-    if (isFocused) openPaywallForError(query.error);
-  }, [isFocused, query.error, openPaywallForError]);
+    if (isFocused && isPro) openPaywallForError(query.error);
+  }, [isFocused, isPro, query.error, openPaywallForError]);
 
   function unlockRange(lockedDayCount) {
     openPaywall('insights', () => setSelectedDayCount(lockedDayCount));
