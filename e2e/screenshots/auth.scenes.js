@@ -1,4 +1,4 @@
-import { failRequests, setOffline, stallRequests } from '../support/network';
+import { failRequests, setOffline, stallRequests, stubResponse } from '../support/network';
 import { defineScene } from './defineScene';
 
 function getGoogleButton({ page, t }) {
@@ -64,3 +64,15 @@ defineScene('shell-not-found', async ({ page, t, open }) => {
   await open('/unknown');
   await page.getByText(t('shell.notFound.title')).waitFor();
 });
+
+defineScene(
+  'shell-crash',
+  async ({ page, t, open }) => {
+    await stubResponse(page, 'GET /links', {});
+    await open('/');
+    await page.getByText(t('shell.crash.title')).waitFor();
+    // Hides the error overlay of the development build.
+    await page.addStyleTag({ content: 'body > :not(#root) { display: none !important; }' });
+  },
+  { expectedLogPattern: /Cannot read properties of undefined|is not iterable/ },
+);

@@ -70,8 +70,10 @@ async function openAsUser(page, href, user) {
  * serious accessibility violation.
  * @param {string} name
  * @param {(scene: object) => Promise<void>} prepareScene Brings `page` into the state to capture.
+ * @param {{ expectedLogPattern?: RegExp }} [options] Matches what a library logs for a failure that
+ *   the scene causes on purpose.
  */
-export function defineScene(name, prepareScene) {
+export function defineScene(name, prepareScene, { expectedLogPattern } = {}) {
   test(name, async ({ createUser, locale, page, sampleUser, signInUser }, { project }) => {
     const [language] = locale.split('-');
     const t = await createInstance().init({
@@ -92,7 +94,8 @@ export function defineScene(name, prepareScene) {
         expect.soft(await findAccessibilityViolations(page), 'axe violations').toEqual([]);
       }
     } finally {
-      expect.soft(consoleProblems, 'console errors and warnings').toEqual([]);
+      const unexpectedProblems = consoleProblems.filter((text) => !expectedLogPattern?.test(text));
+      expect.soft(unexpectedProblems, 'console errors and warnings').toEqual([]);
     }
   });
 }
