@@ -116,6 +116,7 @@ describe('photo', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
     expect(screen).toHavePathname('/edit-profile');
   });
 
