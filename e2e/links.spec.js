@@ -143,3 +143,37 @@ test('dragging to the bottom edge scrolls, and the drop keeps the scroll positio
   await expect.poll(async () => (await fetchTitles(owner)).at(-1)).toBe('Link 11');
   await expect(getRow(page, 'Link 50')).toBeInViewport();
 });
+
+test('dragging a group saves the order of the groups', async ({ createUser, openApp }) => {
+  const owner = await createUser();
+  await createLinks(owner, ['Reel'], 'Social');
+  await createLinks(owner, ['Portfolio'], 'Work');
+  const page = await openApp(owner, '/links');
+  await getButton(page, 'Options for Social').click();
+  await getButton(page, 'Reorder groups').click();
+
+  const endDrag = await startDrag(page, 'Social', 64);
+  await endDrag();
+
+  await expect
+    .poll(() => owner.api.GET('/links'))
+    .toMatchObject({ groups: [{ name: 'Work' }, { name: 'Social' }] });
+});
+
+test('retrying Paste several after a lost response stores each link once', async ({
+  createUser,
+  openApp,
+}) => {
+  const owner = await createUser();
+  await createLinks(owner, buildTitles(8));
+  const page = await openApp(owner, '/links/paste');
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/links/batch', dropResponse, { times: 1 });
+  await page.getByLabel('Text with links').fill('Code: github.com/sample\nShop: example.org');
+  await getButton(page, 'Save 2 links').click();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByText('2 links added')).toBeVisible();
+  expect((await fetchTitles(owner)).slice(8)).toEqual(['Code', 'Shop']);
+});

@@ -33,7 +33,7 @@ export function InputSuggestion({
   }
   if (errorCode === 'multiple_urls' && onPasteSeveral) {
     const title = t('links.editor.addAll');
-    return <SuggestionButton icon="list" title={title} onPress={() => onPasteSeveral(input)} />;
+    return <SuggestionButton icon="list" title={title} onPress={onPasteSeveral} />;
   }
 
   // Under a brand, a bare host such as "example.com" is read as a handle.

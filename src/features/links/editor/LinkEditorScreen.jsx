@@ -14,7 +14,7 @@ export function LinkEditorScreen() {
   const { linkId, groupId = null } = useLocalSearchParams();
   const query = useLinkLibrary();
   const library = query.data;
-  const [pastedText, setPastedText] = useState(null);
+  const [pasteValues, setPasteValues] = useState(null);
 
   // The form edits the link as it was first loaded, so a refetch cannot replace or drop the input.
   const [link, setLink] = useState(undefined);
@@ -28,15 +28,15 @@ export function LinkEditorScreen() {
       </SheetScreen>
     );
   }
-  if (pastedText) {
-    return <PasteLinksForm library={library} initialText={pastedText} initialGroupId={groupId} />;
+  if (pasteValues) {
+    return <PasteLinksForm library={library} initialValues={pasteValues} />;
   }
   return (
     <LinkForm
       library={library}
       link={link}
       initialGroupId={groupId}
-      onPasteSeveral={link ? undefined : setPastedText}
+      onPasteSeveral={setPasteValues}
     />
   );
 }

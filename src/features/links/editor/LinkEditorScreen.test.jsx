@@ -104,6 +104,14 @@ describe('invalid input', () => {
   });
 });
 
+test('keeps the chosen visibility when continuing in Paste several', async () => {
+  await renderEditor();
+  await pressControl('switch', 'Public');
+  await enterInput('x.com/sample github.com/sample');
+  await pressButton('Add them all');
+  expect(screen.getByRole('switch', { name: 'Public' })).not.toBeChecked();
+});
+
 test('points out a duplicate URL', async () => {
   await renderEditor({ records: buildLibraryRecords() });
   await enterInput('https://m.youtube.com/@Sample.Maker');

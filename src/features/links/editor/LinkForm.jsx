@@ -23,7 +23,7 @@ export function LinkForm({ library, link, initialGroupId, onPasteSeveral }) {
   const { t } = useTranslation();
   const getTextRules = useTextRules();
   const [newLinkId] = useClientId();
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
     defaultValues: getDefaultValues(link, initialGroupId),
   });
   const [platform, input] = useWatch({ control, name: ['platform', 'input'] });
@@ -48,6 +48,11 @@ export function LinkForm({ library, link, initialGroupId, onPasteSeveral }) {
       successMessage: link ? t('links.editor.saved') : t('links.editor.added'),
     });
   });
+
+  function switchToPasteSeveral() {
+    const { groupId, isPublic } = getValues();
+    onPasteSeveral({ text: input, groupId, isPublic });
+  }
 
   return (
     <SheetScreen
@@ -75,7 +80,7 @@ export function LinkForm({ library, link, initialGroupId, onPasteSeveral }) {
         suggestedInput={suggestedInput}
         onUseInput={() => setField('input', suggestedInput)}
         onUseWebsite={() => setField('platform', 'website')}
-        onPasteSeveral={onPasteSeveral}
+        onPasteSeveral={link ? undefined : switchToPasteSeveral}
       />
       <LinkPreview control={control} platformId={platform} target={target} />
       {duplicateLink && (

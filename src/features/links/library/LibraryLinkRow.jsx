@@ -69,7 +69,7 @@ export const LibraryLinkRow = memo(function LibraryLinkRow({
         <View className="flex-row items-center gap-1 pt-0.5">
           <Icon name={link.isPublic ? 'earth' : 'lock-closed'} size={12} tone="secondary" />
           <Text variant="badge" weight="regular" tone="secondary" className="shrink">
-            {hasShortDetails ? shortDetails : t('links.library.details', { visibility, taps })}
+            {hasShortDetails ? shortDetails : [visibility, taps].join(t('components.separator'))}
           </Text>
         </View>
       </LinkListRow>

@@ -19,6 +19,7 @@ const MAX_TEXT_LENGTH = 30_000;
 // The maxItems of LinkBatchCreate in openapi.yaml.
 const MAX_LINK_COUNT = 100;
 const EXAMPLE_TEXT = 'youtube.com/@name\nInstagram: @name\nPortfolio: example.com';
+const DEFAULT_VALUES = { text: '', groupId: null, isPublic: true };
 const EMPTY_RESULT = { links: [], invalidEntries: [] };
 
 /** Returns the result of extractLinks, or an empty one with the message in `error`. */
@@ -38,12 +39,12 @@ function readText(text, t) {
   };
 }
 
-export function PasteLinksForm({ library, initialText = '', initialGroupId = null }) {
+export function PasteLinksForm({ library, initialValues = DEFAULT_VALUES }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { openPaywall } = usePaywall();
   const { control, handleSubmit, setValue } = useForm({
-    defaultValues: { text: initialText, groupId: initialGroupId, isPublic: true },
+    defaultValues: initialValues,
   });
   const text = useWatch({ control, name: 'text' }).trim();
   const { mutation, saveForm } = useSaveLinkForm(text !== '');
