@@ -1,4 +1,4 @@
-import { mapPageItems } from '@/api/pages';
+import { patchCachedLists } from '@/api/patchCachedLists';
 import { queryKeys } from '@/api/queryKeys';
 
 const LISTS_KEY = [...queryKeys.applications, 'list'];
@@ -23,9 +23,7 @@ export function updateCachedApplication(queryClient, id, changes) {
 
   function writeChanges() {
     queryClient.setQueryData(getApplicationKey(id), applyChanges);
-    queryClient.setQueriesData({ queryKey: LISTS_KEY }, (data) =>
-      mapPageItems(data, (items) => items.map(applyChanges)),
-    );
+    patchCachedLists(queryClient, LISTS_KEY, (items) => items.map(applyChanges));
   }
 
   writeChanges();

@@ -20,8 +20,6 @@ export function useApplicants(opportunityId, filters, queryOptions) {
     queryKey: getApplicationListKey(opportunityId, filters),
     path: '/opportunities/{id}/applications',
     params: { path: { id: opportunityId }, query: filters },
-    // A cache write marks a list as fresh, even one that lacks an application moved into it.
-    staleTime: 0,
     ...queryOptions,
   });
 

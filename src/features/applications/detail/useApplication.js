@@ -12,6 +12,8 @@ export function useApplication(id) {
   const query = useQuery({
     queryKey: getApplicationKey(id),
     queryFn: ({ signal }) => api.GET('/applications/{id}', { params: { path: { id } }, signal }),
+    // updateCachedApplication cancels an earlier invalidation, so each opening refetches.
+    staleTime: 0,
   });
 
   // A failure is not reported: the application keeps its unread mark until it is opened again.

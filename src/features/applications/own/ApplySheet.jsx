@@ -15,7 +15,7 @@ export function ApplySheet({ opportunity, visible, onClose }) {
   const showToast = useToast();
   const getTextRules = useTextRules();
   const { proposalPolicy } = useCurrentUser();
-  const createApplication = useCreateApplication(opportunity.id);
+  const createApplication = useCreateApplication(opportunity);
   const { control, formState, handleSubmit, reset } = useForm({
     defaultValues: { message: '', addPosterAsContact: true },
   });

@@ -1,19 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { invalidateQueries, queryKeys } from '@/api/queryKeys';
+import { setCachedIsContact } from '@/features/network/useContactMutations';
 import { useApi } from '@/hooks/useApi';
 import { useIdempotentBody } from '@/hooks/useIdempotentBody';
 import { usePaginatedQuery } from '@/hooks/usePaginatedQuery';
 
 const APPLICATION_KEYS = [queryKeys.opportunities, queryKeys.ownApplications];
-const CONTACT_KEYS = [
-  queryKeys.addedMe,
-  queryKeys.contacts,
-  queryKeys.feed,
-  queryKeys.profiles,
-  queryKeys.userSearch,
-  queryKeys.viewedMe,
-];
 
 export function useOwnApplications() {
   return usePaginatedQuery({
@@ -24,7 +17,7 @@ export function useOwnApplications() {
   });
 }
 
-export function useCreateApplication(opportunityId) {
+export function useCreateApplication({ id, poster }) {
   const api = useApi();
   const queryClient = useQueryClient();
   const addClientId = useIdempotentBody();
@@ -32,11 +25,11 @@ export function useCreateApplication(opportunityId) {
   return useMutation({
     mutationFn: (body) =>
       api.POST('/opportunities/{id}/applications', {
-        params: { path: { id: opportunityId } },
+        params: { path: { id } },
         body: addClientId(body),
       }),
     onSuccess: (_, { addPosterAsContact }) => {
-      if (addPosterAsContact) invalidateQueries(queryClient, CONTACT_KEYS);
+      if (addPosterAsContact) setCachedIsContact(queryClient, poster.shortId, true);
     },
     onSettled: (_, error) => {
       const refetch = invalidateQueries(queryClient, APPLICATION_KEYS);

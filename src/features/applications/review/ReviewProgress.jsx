@@ -23,7 +23,9 @@ export function ReviewProgress({ opportunity }) {
     total > 0
       ? t('applications.review.progress', { reviewed, total })
       : t('opportunities.hiring.noApplicants');
-  const caption = [t(`opportunities.statuses.${opportunity.status}`), progressText].join(' · ');
+  const caption = [t(`opportunities.statuses.${opportunity.status}`), progressText].join(
+    t('components.separator'),
+  );
 
   return (
     <View className="px-1">
