@@ -27,6 +27,11 @@ function trimUrlEnd(text) {
   return characters.join('');
 }
 
+/** A CSV cell without quotes ends at the delimiter that precedes it. Other URLs keep their commas. */
+function cutAtCellEnd(text, precedingCharacter) {
+  return [',', ';'].includes(precedingCharacter) ? text.split(precedingCharacter)[0] : text;
+}
+
 function isUrl(text) {
   if (/^(?:[a-z]+:\/\/|www\.)/i.test(text)) return true;
   const url = parseHttpsUrl(text);
@@ -41,13 +46,16 @@ function isUrl(text) {
 /**
  * Finds the web addresses in prose, Markdown or a spreadsheet row.
  * @param {string} text
+ * @param {string} [cellDelimiter] The comma or semicolon that ends a URL at the start of `text`.
  * @returns {{ text: string, index: number }[]}
  */
-export function findUrls(text) {
+export function findUrls(text, cellDelimiter) {
   return [...text.matchAll(TOKEN_PATTERN)].flatMap((token) => {
     const startIndex = token[0].search(URL_START_PATTERN);
     if (startIndex === -1) return [];
-    const urlText = trimUrlEnd(token[0].slice(startIndex));
-    return isUrl(urlText) ? [{ text: urlText, index: token.index + startIndex }] : [];
+    const index = token.index + startIndex;
+    const cellText = cutAtCellEnd(token[0].slice(startIndex), text[index - 1] ?? cellDelimiter);
+    const urlText = trimUrlEnd(cellText);
+    return isUrl(urlText) ? [{ text: urlText, index }] : [];
   });
 }

@@ -33,6 +33,8 @@ const NAMED_ENTRY_PATTERN =
 // A mention, a phone number or a single word. Several words are prose.
 const HANDLE_PATTERN = /^@\S*[^\s.,;!]|^[+(\p{Nd}]\P{L}*\p{Nd}$|^\S+$/u;
 const MENTION_PATTERN = /^@\S+$/;
+// A CSV header whose first column holds the URLs. It captures the delimiter.
+const URL_HEADER_PATTERN = /^(?:url|link)([,;])\S/im;
 
 /** Returns the label in "Portfolio: " or "[Portfolio](". A sentence before a URL is not a title. */
 function extractTitle(precedingText) {
@@ -60,9 +62,9 @@ function parseUrls(line, urls) {
   });
 }
 
-function parseLine(line) {
+function parseLine(line, cellDelimiter) {
   const text = line.replace(LINE_PREFIX_PATTERN, '').trim();
-  const urls = findUrls(line);
+  const urls = findUrls(line, cellDelimiter);
   const [, name = '', value = ''] = NAMED_ENTRY_PATTERN.exec(text) ?? [];
   const [handle] = HANDLE_PATTERN.exec(value.trim()) ?? [];
   const platformId = PLATFORM_IDS_BY_NAME.get(name.toLowerCase());
@@ -83,10 +85,11 @@ function parseLine(line) {
  * @returns {{ links: DetectedLink[], invalidEntries: InvalidEntry[] }}
  */
 export function extractLinks(text) {
-  const entries = removeInvisibleMarks(text)
-    .replaceAll('&amp;', '&')
+  const plainText = removeInvisibleMarks(text).replaceAll('&amp;', '&');
+  const cellDelimiter = URL_HEADER_PATTERN.exec(plainText)?.[1];
+  const entries = plainText
     .split(LINE_SEPARATOR_PATTERN)
-    .flatMap(parseLine);
+    .flatMap((line) => parseLine(line, cellDelimiter));
   const linksByKey = new Map();
   const invalidEntries = [];
 

@@ -13,6 +13,8 @@ test.each([
   ['Markdown', '- [X](https://x.com/sample)\n- **https://example.com/shop**'],
   ['HTML', '<a href="https://x.com/sample">X</a><a href=\'https://example.com/shop\'>Shop</a>'],
   ['CSV', 'Name,URL\n"X","https://x.com/sample"\nShop,https://example.com/shop'],
+  ['a middle CSV column', 'X,https://x.com/sample,public\nShop;example.com/shop;12'],
+  ['the first CSV column', 'URL,Note\nhttps://x.com/sample,main\nexample.com/shop,prints'],
   ['Arabic prose', 'تابعني \u200Fx.com/sample، ومتجري \u2066example.com/shop\u2069؟'],
   ['Hindi prose', 'x.com/sample और example.com/shop।'],
   ['a named handle', 'Twitter: @sample\nexample.com/shop'],
@@ -35,6 +37,7 @@ test.each([
   ['<a href="https://example.com/?a=1&amp;b=2">', 'https://example.com/?a=1&b=2'],
   ['My site is example.de!', 'https://example.de/'],
   ['https://example.com/wiki/Reel_(film)', 'https://example.com/wiki/Reel_(film)'],
+  ['Studio,"https://example.com/@38.7,-9.1",public', 'https://example.com/@38.7,-9.1'],
   ['https://example.com/maps/@38.7,-9.1,12z', 'https://example.com/maps/@38.7,-9.1,12z'],
 ])('reads %j', (text, expectedUrl) => {
   expect(extractUrls(text)).toEqual([expectedUrl]);
