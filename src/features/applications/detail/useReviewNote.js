@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components';
@@ -19,6 +19,14 @@ function useSaveNote({ id, applicant }) {
   const queryClient = useQueryClient();
   const showToast = useToast();
   const removeDraft = useNoteDraftStore((state) => state.removeDraft);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   return useMutation({
     // A scope sends one request at a time, so an older text cannot overwrite a newer one.
@@ -37,7 +45,8 @@ function useSaveNote({ id, applicant }) {
         removeDraft(id, text);
         return;
       }
-      // The user may have moved to another applicant, so the field cannot report this alone.
+      // While the field is mounted it shows the error itself.
+      if (isMountedRef.current) return;
       const message = t('applications.note.failed', { name: applicant.displayName });
       showToast({ tone: 'danger', message });
     },

@@ -61,6 +61,19 @@ test('text typed during a save is saved after it', async () => {
   expect(getStoredNotes(api)).toEqual(['Strong reel', '']);
 });
 
+test('a failed save is reported beside the field, where Retry saves it', async () => {
+  const { api } = await openNote();
+  api.setError('updateApplication', 'network_error');
+  await fillField(NOTE_LABEL, 'Strong reel');
+  await advanceTime(AUTOSAVE_WAIT_MS);
+  expect(screen.queryByRole('status')).not.toBeOnTheScreen();
+  api.clearError('updateApplication');
+
+  await pressButton('Retry');
+
+  expect(getStoredNotes(api)).toEqual(['Strong reel', '']);
+});
+
 test('a note that failed to save survives a restart and is saved when reopened', async () => {
   const { api, restartApp } = await openNote();
   api.setError('updateApplication', 'network_error');
