@@ -31,7 +31,14 @@ func (h *handler) UpdateSettings(ctx context.Context, request UpdateSettingsRequ
 
 func (h *handler) GetProfile(ctx context.Context, request GetProfileRequestObject) (GetProfileResponseObject, error) {
 	profile, err := h.Profile.GetProfile(ctx, getUserID(ctx), request.ShortID)
-	return GetProfile200JSONResponse(profile), err
+	return encodedProfileResponse(profile), err
+}
+
+// encodedProfileResponse is a GetProfile200JSONResponse that is already JSON.
+type encodedProfileResponse []byte
+
+func (response encodedProfileResponse) VisitGetProfileResponse(c fiber.Ctx) error {
+	return c.Type("json").Send(response)
 }
 
 func (h *handler) DeletePhoto(ctx context.Context, _ DeletePhotoRequestObject) (DeletePhotoResponseObject, error) {

@@ -2,13 +2,13 @@ package profile
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"octavo/server/api"
 	"octavo/server/internal/clock"
 	"octavo/server/internal/database"
 	"octavo/server/internal/model"
@@ -26,24 +26,25 @@ func buildProfileQuery(db *gorm.DB) string {
 		Find(&model.User{}).Statement.SQL.String()
 }
 
-// GetProfile returns the profile that shortIDInput addresses, as viewerID may see it, and records
-// the view unless the viewer is the owner.
-func (s *Service) GetProfile(ctx context.Context, viewerID uuid.UUID, shortIDInput string) (api.Profile, error) {
+// GetProfile returns the api.Profile that shortIDInput addresses, as viewerID may see it, and
+// records the view unless the viewer is the owner. The result stays in PostgreSQL's encoding,
+// because decoding and encoding it again took a sixth of the server's CPU time.
+func (s *Service) GetProfile(ctx context.Context, viewerID uuid.UUID, shortIDInput string) (json.RawMessage, error) {
 	shortID, err := shortid.Parse(shortIDInput)
 	if err != nil {
-		return api.Profile{}, err
+		return nil, err
 	}
 	var owner struct {
 		ID       uuid.UUID
 		TimeZone string
-		Profile  api.Profile `gorm:"serializer:json"`
+		Profile  []byte
 	}
 	result := s.db.WithContext(ctx).Raw(s.profileQuery, viewerID, shortID).Find(&owner)
 	if result.Error != nil {
-		return api.Profile{}, fmt.Errorf("read profile: %w", result.Error)
+		return nil, fmt.Errorf("read profile: %w", result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return api.Profile{}, visibility.ErrProfileUnavailable
+		return nil, visibility.ErrProfileUnavailable
 	}
 	if owner.ID != viewerID {
 		err = s.recordView(ctx, viewerID, owner.ID, owner.TimeZone)
