@@ -15,10 +15,14 @@ defineScene('insights-locked-top-links', async ({ page, open }) => {
   await page.mouse.wheel(0, 1000);
 });
 
-for (const dayCount of [7, 30, 90]) {
+for (const [index, dayCount] of [7, 30, 90].entries()) {
   defineScene(`insights-pro-${dayCount}-days`, async ({ page, t, open, signInUser }) => {
     await open(INSIGHTS_PATH, { user: await signInUser(PRO_SUBJECT) });
-    await page.getByRole('radio', { name: t('insights.dayCount', { count: dayCount }) }).click();
+    await page
+      .getByLabel(t('insights.range'), { exact: true })
+      .getByRole('radio')
+      .nth(index)
+      .click();
     await page.locator(`[role=slider][aria-valuemax="${dayCount}"]`).waitFor();
   });
 }

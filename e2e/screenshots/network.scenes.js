@@ -9,19 +9,24 @@ const SEGMENT_SCENE_NAMES = {
 };
 
 // The subtitle of every person's row joins the category and the time with this separator.
-const waitForUserRow = (page) => page.getByRole('button', { name: ' · ' }).first().waitFor();
+function waitForUserRow(page, t) {
+  return page
+    .getByRole('button', { name: t('components.separator') })
+    .first()
+    .waitFor();
+}
 
-async function submitId({ page, t }, input) {
+async function submitId({ page, t }, input, buttonKey) {
   await page.getByRole('button', { name: t('network.addById.title') }).click();
   await page.getByLabel(t('network.addById.label')).fill(input);
-  await page.getByLabel(t('network.addById.label')).press('Enter');
+  await page.getByRole('button', { name: t(buttonKey) }).click();
 }
 
 for (const [segment, sceneName] of Object.entries(SEGMENT_SCENE_NAMES)) {
-  defineScene(sceneName, async ({ page, open }) => {
+  defineScene(sceneName, async ({ page, t, open }) => {
     await stubResponse(page, 'PUT /network/added-me/seen', {});
     await open(`/network?segment=${segment}`);
-    await waitForUserRow(page);
+    await waitForUserRow(page, t);
   });
 
   defineScene(`${sceneName}-empty`, async ({ page, t, open, createUser }) => {
@@ -51,10 +56,10 @@ defineScene('network-contacts-no-match', async ({ page, t, open }) => {
 defineScene('network-offline-scans', async (scene) => {
   const { page, t, open } = scene;
   await open('/network');
-  await waitForUserRow(page);
+  await waitForUserRow(page, t);
   await setOffline(page, true);
   for (const shortId of ['R4TB8WZN', 'H6PC3VKE']) {
-    await submitId(scene, shortId);
+    await submitId(scene, shortId, 'network.addById.saveForLater');
     await page.getByLabel(t('network.addById.label')).waitFor({ state: 'detached' });
   }
 });
@@ -68,7 +73,7 @@ defineScene('network-add-by-id', async ({ page, t, open }) => {
 defineScene('network-add-by-id-invalid', async (scene) => {
   const { page, t, open } = scene;
   await open('/network');
-  await submitId(scene, 'R4TB 8WZ0');
+  await submitId(scene, 'R4TB 8WZ0', 'network.addById.openProfile');
   await page.getByText(t('network.addById.errors.excludedCharacter')).waitFor();
 });
 
@@ -92,9 +97,9 @@ defineScene('search-no-match', async ({ page, t, open }) => {
 for (const segment of ['feed', 'addedMe']) {
   defineScene(
     `${SEGMENT_SCENE_NAMES[segment]}-long-content`,
-    async ({ page, open, signInUser }) => {
+    async ({ page, t, open, signInUser }) => {
       await open(`/network?segment=${segment}`, { user: await signInUser('maximiliane') });
-      await waitForUserRow(page);
+      await waitForUserRow(page, t);
     },
   );
 }

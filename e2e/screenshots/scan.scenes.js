@@ -34,21 +34,19 @@ defineScene('scan-denied', async ({ page, t, open }) => {
   await page.getByText(t('scan.deniedTitle')).waitFor();
 });
 
-defineScene('scan-camera-failed', async ({ page, t, open, createUser }) => {
-  await open('/network', { user: await createUser() });
-  await page.evaluate(() => {
-    // expo-camera logs the failure that this scene causes.
-    const logWarning = console.warn;
-    console.warn = (message, ...details) => {
-      if (!String(message).startsWith('Error requesting UserMedia'))
-        logWarning(message, ...details);
-    };
-    // The first call is the permission request; the second starts the preview.
-    navigator.mediaDevices.getUserMedia = async () => {
-      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('camera in use'));
-      return new MediaStream();
-    };
-  });
-  await page.getByText(t('network.scanCode')).click();
-  await page.getByText(t('scan.failedTitle')).waitFor();
-});
+defineScene(
+  'scan-camera-failed',
+  async ({ page, t, open, createUser }) => {
+    await open('/network', { user: await createUser() });
+    await page.evaluate(() => {
+      // The first call is the permission request; the second starts the preview.
+      navigator.mediaDevices.getUserMedia = async () => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('camera in use'));
+        return new MediaStream();
+      };
+    });
+    await page.getByText(t('network.scanCode')).click();
+    await page.getByText(t('scan.failedTitle')).waitFor();
+  },
+  { expectedLogPattern: /Error requesting UserMedia/ },
+);

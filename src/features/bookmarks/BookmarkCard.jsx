@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Avatar,
@@ -71,12 +72,14 @@ export function BookmarkCard({ bookmark: { id, link, owner, createdAt } }) {
         className="min-h-11 flex-row items-center gap-2 border-t border-border bg-surface-muted py-1.5 pe-5 ps-3.5"
       >
         <Avatar user={owner} size={26} />
-        <Text variant="caption" weight="semibold" numberOfLines={2} className="shrink">
-          {owner.displayName}
-        </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={1} className="min-w-16 flex-1">
-          {t(`categories.${owner.category}`)}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="caption" weight="semibold" numberOfLines={2} className="shrink">
+            {owner.displayName}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t(`categories.${owner.category}`)}
+          </Text>
+        </View>
         <Icon name="chevron-forward" size={16} tone="secondary" />
       </Touchable>
     </Card>

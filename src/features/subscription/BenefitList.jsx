@@ -32,7 +32,7 @@ export function BenefitList() {
   ];
 
   return (
-    <Card divided>
+    <Card divided className="border border-border">
       {benefits.map(({ icon, title, subtitle }) => (
         <ListRow
           key={icon}
