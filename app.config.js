@@ -16,7 +16,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 ];
 
 function readPermissionPrompts(language) {
-  return require(`./assets/locales/parts/permissions/${language}.json`);
+  return require(`./assets/locales/${language}.json`).permissions;
 }
 
 function createNativeStrings(language) {

@@ -5,7 +5,6 @@ import { setUpTests } from 'react-native-reanimated';
 import { i18n } from '@/i18n';
 import { clearUserStorage } from '@/utils/userStorage';
 
-jest.mock('@/i18n/resources', () => require('./readTranslations'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

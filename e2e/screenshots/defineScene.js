@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { createInstance } from 'i18next';
 import path from 'node:path';
 
-import { resources } from '../../test/readTranslations';
+import { resources } from '../../src/i18n/resources';
 import { expect } from '../support/fixtures';
 import { API_URL } from '../support/servers';
 import { createSessionItem } from '../support/users';
@@ -29,6 +29,14 @@ async function overrideUserSettings(page, locale) {
       await route.fulfill({ response, json: body });
     },
   );
+}
+
+async function createTranslator(language, locale) {
+  const i18n = createInstance();
+  const t = await i18n.init({ resources, lng: language, interpolation: { escapeValue: false } });
+  // Like the app, uses the digits of the device's regional variant.
+  i18n.services.formatter.add('number', (value) => value.toLocaleString(locale));
+  return t;
 }
 
 function collectConsoleProblems(page) {
@@ -76,12 +84,7 @@ async function openAsUser(page, href, user) {
 export function defineScene(name, prepareScene, { expectedLogPattern } = {}) {
   test(name, async ({ createUser, locale, page, sampleUser, signInUser }, { project }) => {
     const [language] = locale.split('-');
-    const t = await createInstance().init({
-      resources,
-      lng: language,
-      fallbackLng: 'en',
-      interpolation: { escapeValue: false },
-    });
+    const t = await createTranslator(language, locale);
     const consoleProblems = collectConsoleProblems(page);
     await overrideUserSettings(page, language);
 
