@@ -8,8 +8,8 @@ CREATE TABLE contacts (
     PRIMARY KEY (owner_id, contact_id),
     CHECK (owner_id <> contact_id)
 );
-CREATE INDEX ON contacts (owner_id, created_at);
-CREATE INDEX ON contacts (contact_id, created_at);
+CREATE INDEX ON contacts (owner_id, created_at, contact_id);
+CREATE INDEX ON contacts (contact_id, created_at, owner_id);
 
 CREATE TABLE bookmarks (
     id         uuid PRIMARY KEY,

@@ -5,9 +5,11 @@ import (
 	"encoding/json"
 	"fmt"
 	"reflect"
+	"strconv"
 	"strings"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"octavo/server/internal/apperror"
 	"octavo/server/internal/text"
@@ -64,8 +66,19 @@ func (k Keyset[Row]) LimitToPage(query *gorm.DB, cursor *string, limit *int) (*g
 		}
 		query = query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(k.Columns, ", "), operator), values)
 	}
-	return query.Order(strings.Join(k.Columns, direction+", ") + direction).Limit(getPageSize(limit) + 1), nil
+	order := strings.Join(k.Columns, direction+", ") + direction
+	return query.Order(order).Clauses(literalLimit(getPageSize(limit) + 1)), nil
 }
+
+// literalLimit is a LIMIT clause without the parameter that GORM's has. For a parameter, a prepared
+// statement's plan assumes a tenth of all rows, and can scan whole tables for one page.
+type literalLimit int
+
+func (literalLimit) Name() string { return "LIMIT" }
+
+func (l literalLimit) Build(builder clause.Builder) { gorm.Expr(strconv.Itoa(int(l))).Build(builder) }
+
+func (l literalLimit) MergeClause(target *clause.Clause) { target.Expression = l }
 
 func getPageSize(limit *int) int {
 	if limit == nil {

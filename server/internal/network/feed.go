@@ -49,14 +49,15 @@ func (s *Service) ListFeed(ctx context.Context, viewerID uuid.UUID, params api.L
 // selectFeedOwnerIDs selects the contacts who can appear on the page: n links belong to at most the
 // n contacts whose next link is newest. That reads one index entry per contact instead of every link.
 func selectFeedOwnerIDs(db *gorm.DB, viewerID uuid.UUID, params api.ListFeedParams) (*gorm.DB, error) {
-	contactLinks, err := feedKeyset.LimitToPage(
+	// A page of size 0 holds only the one extra row.
+	nextLink, err := feedKeyset.LimitToPage(
 		db.Table("links").Select("published_at, id").Where(visibility.IsPublicLinkOf("links", "contacts.contact_id")),
-		params.Cursor, params.Limit)
+		params.Cursor, new(0))
 	if err != nil {
 		return nil, err
 	}
 	contacts := db.Table("contacts").Select("contacts.contact_id").
-		Joins("CROSS JOIN LATERAL (?) AS links", contactLinks.Limit(1)).
+		Joins("CROSS JOIN LATERAL (?) AS links", nextLink).
 		Where("contacts.owner_id = ?", viewerID).
 		Where(visibility.IsUserIDVisible("contacts.contact_id", viewerID))
 	return feedKeyset.LimitToPage(contacts, params.Cursor, params.Limit)
