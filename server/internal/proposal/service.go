@@ -88,8 +88,12 @@ func selectProposals(db *gorm.DB, callerID uuid.UUID) *gorm.DB {
 		Select(`proposals.id, proposals.title, proposals.body, proposals.status, proposals.created_at,
 			CASE WHEN other_user.id = proposals.sender_id THEN 'received' ELSE 'sent' END AS direction,
 			other_user.id AS other_user_id, ? AS other_user`, visibility.SelectUserSummary("other_user")).
-		Joins(`JOIN users AS other_user ON other_user.id =
-			CASE WHEN proposals.sender_id = ? THEN proposals.recipient_id ELSE proposals.sender_id END`, callerID).
+		// LIMIT forces one index lookup per proposal, since the planner cannot estimate a join on CASE.
+		Joins(`CROSS JOIN LATERAL (
+			SELECT * FROM users
+			WHERE users.id = CASE WHEN proposals.sender_id = ? THEN proposals.recipient_id ELSE proposals.sender_id END
+			LIMIT 1
+		) AS other_user`, callerID).
 		Scopes(visibility.Users("other_user", callerID))
 }
 
