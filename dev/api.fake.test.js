@@ -1,5 +1,9 @@
 import { createApiClient } from '@/api/createApiClient';
-import { buildApplication, buildOwnApplication, REVIEWED_OPPORTUNITY } from '@test/fixtures/applications';
+import {
+  buildApplication,
+  buildOwnApplication,
+  REVIEWED_OPPORTUNITY,
+} from '@test/fixtures/applications';
 import { buildBookmark } from '@test/fixtures/bookmarks';
 import { buildLink, buildLinkGroup } from '@test/fixtures/links';
 import { buildFeedItem, buildNetworkUser } from '@test/fixtures/network';
@@ -13,7 +17,9 @@ import { findSchemaViolation, operations } from './contract';
 
 // The app reaches these two without its HTTP client.
 const NON_JSON_OPERATION_IDS = ['getPhoto', 'openEventSocket'];
-const jsonOperations = operations.filter(({ operationId }) => !NON_JSON_OPERATION_IDS.includes(operationId));
+const jsonOperations = operations.filter(
+  ({ operationId }) => !NON_JSON_OPERATION_IDS.includes(operationId),
+);
 
 // Every kind of record has one with this ID, so that one set of path parameters fits every route.
 const { id } = REVIEWED_OPPORTUNITY;
@@ -48,7 +54,12 @@ const REQUEST_BODIES = {
   createLink: linkCreate,
   createLinkGroup: { name: 'Work' },
   createLinks: { links: [linkCreate] },
-  createOpportunity: { kind: 'crew', title: 'Editor', description: 'A short film.', category: 'video_editor' },
+  createOpportunity: {
+    kind: 'crew',
+    title: 'Editor',
+    description: 'A short film.',
+    category: 'video_editor',
+  },
   createPlace: { providerPlaceId: placeSearchResult.providerPlaceId },
   createProposal: { recipientShortId: shortId, title: 'Spring shoot', body: 'Two days.' },
   createReport: { targetShortId: shortId, reason: 'spam' },
@@ -71,24 +82,33 @@ const REQUEST_BODIES = {
 };
 
 function createClient(fakeApi, token) {
-  return createApiClient({ baseUrl: 'https://api.example.com', fetch: fakeApi.fetch, getToken: () => token });
+  return createApiClient({
+    baseUrl: 'https://api.example.com',
+    fetch: fakeApi.fetch,
+    getToken: () => token,
+  });
 }
 
 test('has a handler for each operation of openapi.yaml, and no other', () => {
-  expect(Object.keys(handlers).sort()).toEqual(jsonOperations.map(({ operationId }) => operationId).sort());
+  expect(Object.keys(handlers).sort()).toEqual(
+    jsonOperations.map(({ operationId }) => operationId).sort(),
+  );
 });
 
-test.each(jsonOperations)('$operationId responds as openapi.yaml specifies', async ({ operationId, method, pathTemplate, responseSchema }) => {
-  const client = createClient(createFakeApi(structuredClone(RECORDS)), 'token');
+test.each(jsonOperations)(
+  '$operationId responds as openapi.yaml specifies',
+  async ({ operationId, method, pathTemplate, responseSchema }) => {
+    const client = createClient(createFakeApi(structuredClone(RECORDS)), 'token');
 
-  const body = await client[method](pathTemplate, {
-    params: { path: { id, shortId } },
-    body: REQUEST_BODIES[operationId],
-  });
+    const body = await client[method](pathTemplate, {
+      params: { path: { id, shortId } },
+      body: REQUEST_BODIES[operationId],
+    });
 
-  if (responseSchema) expect(findSchemaViolation(responseSchema, body)).toBeNull();
-  else expect(body).toBeUndefined();
-});
+    if (responseSchema) expect(findSchemaViolation(responseSchema, body)).toBeNull();
+    else expect(body).toBeUndefined();
+  },
+);
 
 test('refuses a request without a token', async () => {
   await expect(createClient(createFakeApi()).GET('/me')).rejects.toMatchObject({ status: 401 });

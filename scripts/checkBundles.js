@@ -25,16 +25,22 @@ function findProblems(platform) {
     byteCount > MAX_BUNDLE_BYTES && `${byteCount} bytes exceed the limit of ${MAX_BUNDLE_BYTES}`,
     // Without this, another path format in the source map would pass the next check.
     !sources.includes(PRODUCTION_SERVICES_PATH) && `sources lack ${PRODUCTION_SERVICES_PATH}`,
-    ...sources.map((source) => DEVELOPMENT_SOURCE_PATTERN.test(source) && `sources contain ${source}`),
+    ...sources.map(
+      (source) => DEVELOPMENT_SOURCE_PATTERN.test(source) && `sources contain ${source}`,
+    ),
   ]
     .filter(Boolean)
     .map((problem) => `${platform}: ${problem}`);
 }
 
-execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...process.argv.slice(2)], {
-  cwd: ROOT_DIRECTORY,
-  stdio: 'inherit',
-});
+execFileSync(
+  'npx',
+  ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...process.argv.slice(2)],
+  {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+  },
+);
 
 const problems = PLATFORMS.flatMap(findProblems);
 problems.forEach((problem) => console.error(problem));

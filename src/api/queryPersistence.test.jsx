@@ -69,7 +69,12 @@ test("the cache holds no other user's data", async () => {
 
   const { queries } = JSON.parse(await AsyncStorage.getItem(CACHE_KEY)).clientState;
 
-  expect(queries.map(({ queryKey }) => queryKey[0]).sort()).toEqual(['currentUser', 'links', 'places', 'summary']);
+  expect(queries.map(({ queryKey }) => queryKey[0]).sort()).toEqual([
+    'currentUser',
+    'links',
+    'places',
+    'summary',
+  ]);
 });
 
 test.each([

@@ -14,7 +14,9 @@ const { ErrorCode, EventType, Locale } = openApi.components.schemas;
 
 function flattenEntries(node, prefix = '') {
   return Object.entries(node).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[prefix + name, value]] : flattenEntries(value, `${prefix}${name}.`),
+    typeof value === 'string'
+      ? [[prefix + name, value]]
+      : flattenEntries(value, `${prefix}${name}.`),
   );
 }
 
@@ -36,7 +38,10 @@ function listPlaceholders(key, text) {
 /** Returns a pattern for each string literal in src that looks like a key; `${...}` is a wildcard. */
 function findKeyPatterns() {
   const namespaces = Object.keys(resources.en.translation).join('|');
-  const literalPattern = new RegExp(`['"\`]((?:${namespaces})\\.(?:[\\w.]|\\$\\{[^}]+\\})+)['"\`]`, 'g');
+  const literalPattern = new RegExp(
+    `['"\`]((?:${namespaces})\\.(?:[\\w.]|\\$\\{[^}]+\\})+)['"\`]`,
+    'g',
+  );
   const literals = readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((fileName) => /(?<!\.test)\.jsx?$/.test(fileName))
     .map((fileName) => readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'))
@@ -83,7 +88,9 @@ describe.each(Locale.enum)('%s', (language) => {
   const expectedKeys = baseKeys.flatMap((key) => {
     if (englishTexts.has(key)) return [key];
     // i18next uses a zero form in any language that defines one.
-    const forms = englishTexts.has(`${key}_zero`) ? ['zero', ...pluralCategories] : pluralCategories;
+    const forms = englishTexts.has(`${key}_zero`)
+      ? ['zero', ...pluralCategories]
+      : pluralCategories;
     return forms.map((form) => `${key}_${form}`);
   });
 
@@ -98,7 +105,9 @@ describe.each(Locale.enum)('%s', (language) => {
   test('has the placeholders of the English text', () => {
     const mismatches = [...texts].filter(([key, text]) => {
       const englishText = englishTexts.get(key) ?? englishTexts.get(`${getBaseKey(key)}_other`);
-      return String(listPlaceholders(key, text)) !== String(listPlaceholders(key, englishText ?? ''));
+      return (
+        String(listPlaceholders(key, text)) !== String(listPlaceholders(key, englishText ?? ''))
+      );
     });
 
     expect(mismatches).toEqual([]);

@@ -6,8 +6,13 @@ import { shareAsync } from 'expo-sharing';
 import { clearCachedFiles, createUploadFile, fileExporter } from './files';
 import { imageExporter } from './imageExporter';
 
-jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
-jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('PNG content') }));
 

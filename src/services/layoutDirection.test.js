@@ -20,13 +20,16 @@ beforeAll(() => {
 test.each([
   ['ltr', 'rtl', true],
   ['rtl', 'ltr', false],
-])('a change from %s to %s sets both flags to %s and reloads', async (currentDirection, direction, expectedFlag) => {
-  await applyDirection(direction, { currentDirection });
+])(
+  'a change from %s to %s sets both flags to %s and reloads',
+  async (currentDirection, direction, expectedFlag) => {
+    await applyDirection(direction, { currentDirection });
 
-  expect(I18nManager.allowRTL).toHaveBeenCalledWith(expectedFlag);
-  expect(I18nManager.forceRTL).toHaveBeenCalledWith(expectedFlag);
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
-});
+    expect(I18nManager.allowRTL).toHaveBeenCalledWith(expectedFlag);
+    expect(I18nManager.forceRTL).toHaveBeenCalledWith(expectedFlag);
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('the current direction causes no reload', async () => {
   await applyDirection('rtl', { currentDirection: 'rtl' });
@@ -37,7 +40,9 @@ test('the current direction causes no reload', async () => {
 test('beforeReload runs before the reload', async () => {
   await applyDirection('rtl', { currentDirection: 'ltr' });
 
-  expect(beforeReload.mock.invocationCallOrder[0]).toBeLessThan(reloadAppAsync.mock.invocationCallOrder[0]);
+  expect(beforeReload.mock.invocationCallOrder[0]).toBeLessThan(
+    reloadAppAsync.mock.invocationCallOrder[0],
+  );
 });
 
 test('a reload that had no effect is not repeated', async () => {

@@ -20,7 +20,10 @@ test("stores its state under the user's ID, with a version", async () => {
 });
 
 test('loads the stored state when the session opens', async () => {
-  await AsyncStorage.setItem('user:user-1:scans', '{"state":{"shortIds":["K7M2QX9D"]},"version":1}');
+  await AsyncStorage.setItem(
+    'user:user-1:scans',
+    '{"state":{"shortIds":["K7M2QX9D"]},"version":1}',
+  );
 
   await openUserStorage('user-1');
 
@@ -30,7 +33,9 @@ test('loads the stored state when the session opens', async () => {
 test('has the stored state at once when it is created during a session', async () => {
   await storeScan('user-1', 'K7M2QX9D');
 
-  expect(createUserStore('scans', createInitialState).getState()).toEqual({ shortIds: ['K7M2QX9D'] });
+  expect(createUserStore('scans', createInitialState).getState()).toEqual({
+    shortIds: ['K7M2QX9D'],
+  });
 });
 
 test('resets when the session ends', async () => {

@@ -1,4 +1,10 @@
-import { countCharacters, foldText, normalizeText, removeInvisibleMarks, toAsciiDigits } from './text';
+import {
+  countCharacters,
+  foldText,
+  normalizeText,
+  removeInvisibleMarks,
+  toAsciiDigits,
+} from './text';
 
 test.each([
   ['trims whitespace', '\uFEFF \tMaya\u00A0\n', 'Maya'],

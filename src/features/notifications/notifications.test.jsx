@@ -18,7 +18,9 @@ describe('the event socket', () => {
   test('connects with the session token', async () => {
     const { eventServer } = await renderApp('/');
 
-    expect([...eventServer.openSockets]).toMatchObject([{ url: 'wss://api.example.com/events', token: 'token' }]);
+    expect([...eventServer.openSockets]).toMatchObject([
+      { url: 'wss://api.example.com/events', token: 'token' },
+    ]);
   });
 
   test.each([
@@ -84,7 +86,10 @@ describe('a notification', () => {
   test.each([
     [{ type: 'contact.added' }, '/network?segment=addedMe'],
     [{ type: 'proposal.new', proposalId: RECORD_ID }, `/proposals/${RECORD_ID}`],
-    [{ type: 'application.new', opportunityId: RECORD_ID }, `/opportunities/${RECORD_ID}/applicants`],
+    [
+      { type: 'application.new', opportunityId: RECORD_ID },
+      `/opportunities/${RECORD_ID}/applicants`,
+    ],
     [{ type: 'application.updated', applicationId: RECORD_ID }, '/applications'],
     [{ type: 'insights.weekly' }, '/workspace?segment=insights'],
   ])('for %j opens %s', async (event, expectedHref) => {
@@ -105,7 +110,12 @@ describe('a notification', () => {
 });
 
 describe('the device token', () => {
-  const notificationPrefs = { connections: false, proposals: true, applications: false, weekly: false };
+  const notificationPrefs = {
+    connections: false,
+    proposals: true,
+    applications: false,
+    weekly: false,
+  };
 
   function EnableButton({ onResult }) {
     const enableNotifications = useEnableNotifications();

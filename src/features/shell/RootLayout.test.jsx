@@ -49,7 +49,9 @@ describe('language', () => {
     await beforeReload();
 
     expect(direction).toBe('rtl');
-    expect(await AsyncStorage.getItem(`user:${api.records.user.id}:queries`)).toContain('"locale":"ar"');
+    expect(await AsyncStorage.getItem(`user:${api.records.user.id}:queries`)).toContain(
+      '"locale":"ar"',
+    );
   });
 });
 
