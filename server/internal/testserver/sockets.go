@@ -33,7 +33,7 @@ func (s *Server) DialSocket(user User) *websocket.Conn {
 	return connection
 }
 
-// OpenSocket returns a socket that the hub has registered.
+// OpenSocket returns a socket that the hub has registered, and that receives only later events.
 func (s *Server) OpenSocket(user User) *Socket {
 	s.t.Helper()
 	connection := s.DialSocket(user)
@@ -53,11 +53,22 @@ func (s *Server) OpenSocket(user User) *Socket {
 	// The server starts to read, and so to respond to pings, only after registration.
 	require.NoError(s.t, connection.WriteMessage(websocket.PingMessage, nil))
 	receiveValue(s.t, pongReceived)
+	// The listener can deliver an earlier transaction's event after the registration.
+	socket.ReadCommittedEvents()
 	return socket
 }
 
-// ReadEvent waits for the next event.
+// ReadEvent waits for the next event. It skips the markers of the user's other sockets.
 func (s *Socket) ReadEvent() api.Event {
+	s.server.t.Helper()
+	for {
+		if event := s.readMessage(); event.Type != markerEventType {
+			return event
+		}
+	}
+}
+
+func (s *Socket) readMessage() api.Event {
 	s.server.t.Helper()
 	event, isOpen := receiveValue(s.server.t, s.events)
 	require.True(s.server.t, isOpen, "expected an event, but the socket closed")
@@ -72,7 +83,7 @@ func (s *Socket) ReadCommittedEvents() []api.Event {
 	require.NoError(s.server.t, realtime.Publish(s.server.DB, s.userID, api.Event{Type: markerEventType, ProposalID: &markerID}))
 	var events []api.Event
 	for {
-		if event := s.ReadEvent(); event.Type != markerEventType {
+		if event := s.readMessage(); event.Type != markerEventType {
 			events = append(events, event)
 		} else if *event.ProposalID == markerID {
 			return events
