@@ -33,8 +33,14 @@ export async function liftRow(index) {
   await advanceTime(10);
 }
 
-export async function dropRow(from, to) {
+/** Ends the drag without the reorder event that follows the list's drop animation. */
+export function releaseRow(from, to) {
   fireEvent(screen.getByTestId('link-list'), 'dragEnd', { from, to });
+}
+
+export async function dropRow(from, to) {
+  releaseRow(from, to);
+  await advanceTime(10);
   fireEvent(screen.getByTestId('link-list'), 'reorder', { from, to });
   await advanceTime(10);
 }

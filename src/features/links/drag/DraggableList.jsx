@@ -7,6 +7,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStableCallback } from '@/hooks/useStableCallback';
 
+import { useDropReport } from './useDropReport';
+
 // Turns off the default fade of the dragged row; DraggableRow raises it with a shadow instead.
 const CELL_ANIMATIONS = { opacity: 1 };
 // In screen heights. The default of 21 would keep about 200 animated rows mounted.
@@ -31,10 +33,10 @@ function createDragProps(isDragging, { onStart, onMove, onEnd }) {
       'worklet';
       scheduleOnRN(onMove, index);
     },
-    onDragEnd: () => {
+    onDragEnd: ({ from, to }) => {
       'worklet';
       isDragging.set(false);
-      scheduleOnRN(onEnd);
+      scheduleOnRN(onEnd, { from, to });
     },
   };
 }
@@ -44,9 +46,12 @@ function createDragProps(isDragging, { onStart, onMove, onEnd }) {
  * tracks row indexes, so `data` is held constant during it, and `onReorder(data, { from, to })`
  * receives the data that the indexes refer to.
  */
-export function DraggableList({ data, onReorder, refreshControl, ...listProps }) {
+export function DraggableList({ data, keyExtractor, onReorder, refreshControl, ...listProps }) {
   const [drag, setDrag] = useState({ isActive: false, startIndex: 0, data });
   const [draggedScreenCount, setDraggedScreenCount] = useState(0);
+  const { handleRelease, handleReorder, remountCount } = useDropReport((indexes) =>
+    onReorder(drag.data, indexes),
+  );
 
   const onStart = useStableCallback((startIndex) => {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
@@ -56,12 +61,11 @@ export function DraggableList({ data, onReorder, refreshControl, ...listProps })
     Haptics.selectionAsync();
     setDraggedScreenCount(Math.floor(Math.abs(index - drag.startIndex) / MIN_ROWS_PER_SCREEN));
   });
-  const onEnd = useStableCallback(() => {
+  const onEnd = useStableCallback((indexes) => {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     setDrag((current) => ({ ...current, isActive: false }));
+    handleRelease(indexes);
   });
-  // The list calls the handler that it captured when the drop animation started.
-  const handleReorder = useStableCallback((indexes) => onReorder(drag.data, indexes));
   // Shrinking the window any earlier would render the old order once more after the drop.
   if (draggedScreenCount > 0 && !drag.isActive && data !== drag.data) setDraggedScreenCount(0);
 
@@ -74,6 +78,7 @@ export function DraggableList({ data, onReorder, refreshControl, ...listProps })
   return (
     <ReorderableList
       data={drag.isActive ? drag.data : data}
+      keyExtractor={(item) => `${keyExtractor(item)}:${remountCount}`}
       onReorder={handleReorder}
       // On Android, a downward drag at the top of the list would also pull the control.
       refreshControl={refreshControl && cloneElement(refreshControl, { enabled: !drag.isActive })}

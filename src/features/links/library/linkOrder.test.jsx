@@ -6,6 +6,7 @@ import {
   getRowTitles,
   liftRow,
   moveRow,
+  releaseRow,
   renderLibrary,
 } from '@test/linkLibrary';
 import { advanceTime } from '@test/renderApp';
@@ -33,6 +34,25 @@ test("a drop in another group saves that group's order in one request", async ()
 
   const links = [portfolio, showreel, rates].map(({ id }) => ({ id, groupId: rates.groupId }));
   expect(api.getRequests('reorderLinks').map(({ body }) => body)).toEqual([{ links }]);
+});
+
+test('a link released exactly at its new offset is saved', async () => {
+  const { api } = await renderLibrary();
+  await liftRow(1);
+
+  releaseRow(1, 2);
+  await advanceTime(1000);
+
+  expect(api.getRequests('reorderLinks')).toHaveLength(1);
+});
+
+test('an animated drop is saved only once', async () => {
+  const { api } = await renderLibrary();
+
+  await dragRow(1, 2);
+  await advanceTime(1000);
+
+  expect(api.getRequests('reorderLinks')).toHaveLength(1);
 });
 
 test('a link dropped above the first header becomes the first link of that group', async () => {
