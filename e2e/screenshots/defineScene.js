@@ -17,6 +17,7 @@ const AUDITED_VARIANT_NAMES = ['light', 'indigo'];
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 // Longer than the app's transitions, which run in JavaScript where Playwright cannot await them.
 const TRANSITION_DURATION_MS = 500;
+const HIDE_REFRESH_BADGE_STYLE = '.__expo_fast_refresh { display: none !important; }';
 
 /** Overrides the user's language and theme in responses, so that variants can share an account. */
 async function overrideUserSettings(page, locale) {
@@ -92,7 +93,10 @@ export function defineScene(name, prepareScene, { expectedLogPattern } = {}) {
     try {
       await prepareScene({ createUser, language, open, page, signInUser, t, user: sampleUser });
       await page.waitForTimeout(TRANSITION_DURATION_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`),
+        style: HIDE_REFRESH_BADGE_STYLE,
+      });
       if (AUDITED_VARIANT_NAMES.includes(project.name)) {
         expect.soft(await findAccessibilityViolations(page), 'axe violations').toEqual([]);
       }
