@@ -13,6 +13,7 @@ import (
 	"octavo/server/api"
 	"octavo/server/internal/apperror"
 	"octavo/server/internal/clock"
+	"octavo/server/internal/database"
 	"octavo/server/internal/model"
 )
 
@@ -33,16 +34,17 @@ type IDTokenVerifier interface {
 
 // Service creates, checks and revokes sessions.
 type Service struct {
-	db        *gorm.DB
-	clock     clock.Clock
-	verifier  IDTokenVerifier
-	jwtSecret []byte
-	jwtParser *jwt.Parser
+	db            *gorm.DB
+	clock         clock.Clock
+	verifier      IDTokenVerifier
+	jwtSecret     []byte
+	jwtParser     *jwt.Parser
+	callerBatcher *database.Batcher[*Caller]
 }
 
 // NewService returns a Service that signs session tokens with jwtSecret.
 func NewService(db *gorm.DB, timeSource clock.Clock, verifier IDTokenVerifier, jwtSecret string) *Service {
-	return &Service{
+	service := &Service{
 		db:        db,
 		clock:     timeSource,
 		verifier:  verifier,
@@ -50,6 +52,8 @@ func NewService(db *gorm.DB, timeSource clock.Clock, verifier IDTokenVerifier, j
 		jwtParser: jwt.NewParser(
 			jwt.WithValidMethods([]string{signingMethod.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(timeSource.Now)),
 	}
+	service.callerBatcher = database.NewBatcher(service.loadCallers)
+	return service
 }
 
 // SignIn creates a session for the account of the ID token, and the user on first use.

@@ -2,10 +2,12 @@ package auth_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"octavo/server/api"
@@ -102,5 +104,19 @@ func TestTokenThatTheServerDidNotIssueIsRejected(t *testing.T) {
 		"no expiry":    signToken(jwt.SigningMethodHS256, jwt.RegisteredClaims{ID: claims.ID}, []byte(server.Config.JWTSecret)),
 	} {
 		require.Equal(t, http.StatusUnauthorized, server.NewClient(token).Get("/me").Status, name)
+	}
+}
+
+func TestConcurrentRequestsEachReceiveTheirOwnCaller(t *testing.T) {
+	server := testserver.New(t)
+	users := []testserver.User{server.CreateUser("Maya"), server.CreateUser("Suspended"), server.CreateUser("Jonas")}
+	server.Suspend(users[1])
+
+	responses := testserver.RunConcurrently(90, func(index int) testserver.Response { return users[index%3].Get("/me") })
+
+	for group := range slices.Chunk(responses, 3) {
+		assert.Equal(t, "Maya", testserver.Decode[api.User](group[0], http.StatusOK).DisplayName)
+		group[1].RequireError(api.ErrorCodeUnauthorized)
+		assert.Equal(t, "Jonas", testserver.Decode[api.User](group[2], http.StatusOK).DisplayName)
 	}
 }

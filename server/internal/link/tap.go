@@ -29,7 +29,7 @@ type linkOwner struct {
 // RecordTap counts a tap by viewerID, unless viewerID owns the link. It returns after the commit.
 func (s *Service) RecordTap(ctx context.Context, viewerID, linkID uuid.UUID) error {
 	request := &tapRequest{linkID: linkID, viewerID: viewerID}
-	if err := s.tapCommitter.Commit(ctx, request); err != nil {
+	if err := s.tapBatcher.Process(ctx, request); err != nil {
 		return fmt.Errorf("record tap on link %s: %w", linkID, err)
 	}
 	if !request.isLinkAvailable {

@@ -58,7 +58,7 @@ func (s *Service) recordView(ctx context.Context, viewerID, ownerID uuid.UUID, o
 		return fmt.Errorf("load time zone of user %s: %w", ownerID, err)
 	}
 	now := s.clock.Now()
-	return s.viewCommitter.Commit(ctx, model.ProfileView{
+	return s.viewBatcher.Process(ctx, model.ProfileView{
 		ProfileID: ownerID, ViewerID: &viewerID, ViewDate: clock.GetLocalDate(now, location), ViewedAt: now,
 	})
 }

@@ -27,17 +27,17 @@ const maxShortIDAttempts = 10
 
 // Service implements the profile operations.
 type Service struct {
-	db            *gorm.DB
-	clock         clock.Clock
-	photos        *photo.Store
-	profileQuery  string
-	viewCommitter *database.GroupCommitter[model.ProfileView]
+	db           *gorm.DB
+	clock        clock.Clock
+	photos       *photo.Store
+	profileQuery string
+	viewBatcher  *database.Batcher[model.ProfileView]
 }
 
 // NewService returns a Service that keeps photo files in photos.
 func NewService(db *gorm.DB, timeSource clock.Clock, photos *photo.Store) *Service {
 	service := &Service{db: db, clock: timeSource, photos: photos, profileQuery: buildProfileQuery(db)}
-	service.viewCommitter = database.NewGroupCommitter(service.insertViews)
+	service.viewBatcher = database.NewBatcher(service.insertViews)
 	return service
 }
 
