@@ -1,6 +1,9 @@
 package httpapi_test
 
 import (
+	"bufio"
+	"fmt"
+	"net"
 	"net/http"
 	"strconv"
 	"strings"
@@ -8,6 +11,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"octavo/server/api"
 	"octavo/server/internal/testserver"
@@ -16,6 +20,16 @@ import (
 func allowTwoFailedLookups(setup *testserver.Setup) { setup.RateLimits.FailedLookupsPerMinute = 2 }
 
 func allowOneRequest(setup *testserver.Setup) { setup.RateLimits.RequestsPerMinute = 1 }
+
+func allowOneSignIn(setup *testserver.Setup) { setup.RateLimits.SignInsPerMinute = 1 }
+
+func trustLoopbackProxy(setup *testserver.Setup) { setup.TrustedProxies = []string{"127.0.0.1"} }
+
+func signInForwarded(server *testserver.Server, forwardedFor string) testserver.Response {
+	client := server.NewClient("")
+	client.Header = http.Header{"X-Forwarded-For": {forwardedFor}}
+	return client.Post("/auth/google", api.GoogleSignIn{IDToken: "dev:maya"})
+}
 
 func TestRequestPastRateLimitReturns429WithRetryAfter(t *testing.T) {
 	user := testserver.New(t, allowOneRequest).CreateUser("Maya")
@@ -84,10 +98,45 @@ func Test500UsersCanSignInFromOneAddress(t *testing.T) {
 }
 
 func TestSignInsAreLimitedPerAddress(t *testing.T) {
-	server := testserver.New(t, func(setup *testserver.Setup) { setup.RateLimits.SignInsPerMinute = 1 })
+	server := testserver.New(t, allowOneSignIn)
 	server.SignIn("maya")
 
 	server.NewClient("").Post("/auth/google", api.GoogleSignIn{IDToken: "dev:jonas"}).RequireError(api.ErrorCodeRateLimited)
+}
+
+func TestClientsOfATrustedProxyHaveSeparateSignInLimits(t *testing.T) {
+	server := testserver.New(t, allowOneSignIn, trustLoopbackProxy)
+	signInForwarded(server, "192.0.2.1").RequireStatus(http.StatusOK)
+
+	signInForwarded(server, "192.0.2.2").RequireStatus(http.StatusOK)
+}
+
+func TestAddressThatAClientSentToATrustedProxyIsIgnored(t *testing.T) {
+	server := testserver.New(t, allowOneSignIn, trustLoopbackProxy)
+	signInForwarded(server, "192.0.2.1").RequireStatus(http.StatusOK)
+
+	signInForwarded(server, "192.0.2.2, 192.0.2.1").RequireError(api.ErrorCodeRateLimited)
+}
+
+func TestForwardedAddressIsIgnoredWithoutATrustedProxy(t *testing.T) {
+	server := testserver.New(t, allowOneSignIn)
+	signInForwarded(server, "192.0.2.1").RequireStatus(http.StatusOK)
+
+	signInForwarded(server, "192.0.2.2").RequireError(api.ErrorCodeRateLimited)
+}
+
+func TestBodyOver16MBReturns413BeforeItIsSent(t *testing.T) {
+	connection, err := net.Dial("tcp", testserver.New(t).Address)
+	require.NoError(t, err)
+	defer connection.Close()
+
+	_, err = fmt.Fprintf(connection, "PUT /me/photo HTTP/1.1\r\nHost: octavo\r\nContent-Length: %d\r\n\r\n", 16<<20+1)
+	require.NoError(t, err)
+
+	response, err := http.ReadResponse(bufio.NewReader(connection), nil)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
 }
 
 func TestJSONBodyOver1MBReturns413(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"sync"
@@ -14,7 +15,9 @@ import (
 // Client sends requests, and validates each response against openapi.yaml.
 type Client struct {
 	// Token is empty for an anonymous client.
-	Token  string
+	Token string
+	// Header is added to every request.
+	Header http.Header
 	server *Server
 }
 
@@ -65,6 +68,7 @@ func (c Client) SendBytes(method, path, contentType string, body []byte) Respons
 	t := c.server.t
 	request, err := http.NewRequestWithContext(t.Context(), method, "http://"+c.server.Address+path, bytes.NewReader(body))
 	require.NoError(t, err)
+	maps.Copy(request.Header, c.Header)
 	if contentType != "" {
 		request.Header.Set("Content-Type", contentType)
 	}
