@@ -21,9 +21,10 @@ func (s *Service) GetDeletionPreview(ctx context.Context, userID uuid.UUID) (api
 		(SELECT count(*) FROM applications WHERE applicant_id = @userID) AS application_count,
 		(SELECT count(*) FROM opportunities WHERE poster_id = @userID AND status = 'open') AS open_opportunity_count,
 		(SELECT count(*) FROM contacts WHERE owner_id = @userID AND @isContactVisible) AS contact_count,
-		(SELECT count(*) FROM applications JOIN opportunities ON opportunities.id = applications.opportunity_id
-			WHERE opportunities.poster_id = @userID AND opportunities.status = 'open'
-				AND applications.status <> 'withdrawn' AND @isApplicantVisible) AS applicant_count,
+		(SELECT coalesce(sum((
+			SELECT count(*) FROM applications
+			WHERE opportunity_id = opportunities.id AND applications.status <> 'withdrawn' AND @isApplicantVisible
+		)), 0) FROM opportunities WHERE poster_id = @userID AND status = 'open') AS applicant_count,
 		(SELECT count(*) FROM proposals WHERE sender_id = @userID AND @isRecipientVisible)
 			+ (SELECT count(*) FROM proposals WHERE recipient_id = @userID AND @isSenderVisible) AS proposal_count`,
 		map[string]any{

@@ -5,11 +5,9 @@ import (
 	"encoding/json"
 	"fmt"
 	"reflect"
-	"strconv"
 	"strings"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"octavo/server/internal/apperror"
 	"octavo/server/internal/text"
@@ -41,7 +39,7 @@ func (k Keyset[Row]) FindPage(query *gorm.DB, cursor *string, limit *int) ([]Row
 	if err := query.Find(&rows).Error; err != nil {
 		return nil, nil, fmt.Errorf("read page ordered by %v: %w", k.Columns, err)
 	}
-	pageSize := getPageSize(limit)
+	pageSize := GetPageSize(limit)
 	if len(rows) <= pageSize {
 		return rows, nil, nil
 	}
@@ -55,6 +53,11 @@ func (k Keyset[Row]) FindPage(query *gorm.DB, cursor *string, limit *int) ([]Row
 // LimitToPage orders query and restricts it to the page after cursor, plus one row that shows
 // whether another page follows.
 func (k Keyset[Row]) LimitToPage(query *gorm.DB, cursor *string, limit *int) (*gorm.DB, error) {
+	return k.SeekToCursor(query.Limit(GetPageSize(limit)+1), cursor)
+}
+
+// SeekToCursor orders query and restricts it to the rows after cursor.
+func (k Keyset[Row]) SeekToCursor(query *gorm.DB, cursor *string) (*gorm.DB, error) {
 	operator, direction := ">", " ASC"
 	if k.Descending {
 		operator, direction = "<", " DESC"
@@ -66,21 +69,11 @@ func (k Keyset[Row]) LimitToPage(query *gorm.DB, cursor *string, limit *int) (*g
 		}
 		query = query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(k.Columns, ", "), operator), values)
 	}
-	order := strings.Join(k.Columns, direction+", ") + direction
-	return query.Order(order).Clauses(literalLimit(getPageSize(limit) + 1)), nil
+	return query.Order(strings.Join(k.Columns, direction+", ") + direction), nil
 }
 
-// literalLimit is a LIMIT clause without the parameter that GORM's has. For a parameter, a prepared
-// statement's plan assumes a tenth of all rows, and can scan whole tables for one page.
-type literalLimit int
-
-func (literalLimit) Name() string { return "LIMIT" }
-
-func (l literalLimit) Build(builder clause.Builder) { gorm.Expr(strconv.Itoa(int(l))).Build(builder) }
-
-func (l literalLimit) MergeClause(target *clause.Clause) { target.Expression = l }
-
-func getPageSize(limit *int) int {
+// GetPageSize returns limit, or the default page size for nil.
+func GetPageSize(limit *int) int {
 	if limit == nil {
 		return defaultPageSize
 	}

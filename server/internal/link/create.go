@@ -109,9 +109,8 @@ func assignPositions(tx *gorm.DB, ownerID uuid.UUID, links []model.Link) error {
 		NextPosition int
 	}
 	err := tx.Raw(`
-		SELECT link_groups.id, coalesce(max(links.position) + 1, 0) AS next_position
-		FROM link_groups LEFT JOIN links ON links.group_id = link_groups.id
-		WHERE link_groups.owner_id = ? GROUP BY link_groups.id
+		SELECT id, (SELECT coalesce(max(position) + 1, 0) FROM links WHERE group_id = link_groups.id) AS next_position
+		FROM link_groups WHERE owner_id = ?
 		UNION ALL
 		SELECT NULL, coalesce(max(position) + 1, 0) FROM links WHERE owner_id = ? AND group_id IS NULL`,
 		ownerID, ownerID).Find(&groups).Error

@@ -19,6 +19,9 @@ func (s *Service) GetSummary(ctx context.Context, userID uuid.UUID) (api.Summary
 		return countRows(table).Where(visibility.IsUserIDVisible(table+"."+userColumn, userID))
 	}
 	addedMeSeenAt := db.Table("users").Select("coalesce(added_me_seen_at, '-infinity')").Where("id = ?", userID)
+	// Counted per opportunity, because PostgreSQL would plan a join for a single application.
+	newApplicationCount := countRowsOfVisibleUsers("applications", "applicant_id").
+		Where("applications.opportunity_id = opportunities.id AND applications.status = 'submitted'")
 
 	var summary api.Summary
 	err := db.Raw(`SELECT (?) AS place_count, (?) AS bookmark_count, (?) AS block_count,
@@ -30,10 +33,8 @@ func (s *Service) GetSummary(ctx context.Context, userID uuid.UUID) (api.Summary
 			Where("contacts.contact_id = ? AND contacts.created_at > (?)", userID, addedMeSeenAt),
 		countRowsOfVisibleUsers("proposals", "sender_id").
 			Where("proposals.recipient_id = ? AND proposals.status = 'pending'", userID),
-		countRowsOfVisibleUsers("applications", "applicant_id").
-			Joins("JOIN opportunities ON opportunities.id = applications.opportunity_id").
-			Where("opportunities.poster_id = ? AND opportunities.status = 'open'", userID).
-			Where("applications.status = 'submitted'"),
+		db.Table("opportunities").Select("coalesce(sum((?)), 0)", newApplicationCount).
+			Where("poster_id = ? AND status = 'open'", userID),
 	).Find(&summary).Error
 	if err != nil {
 		return summary, fmt.Errorf("read summary of user %s: %w", userID, err)

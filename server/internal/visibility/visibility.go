@@ -54,9 +54,10 @@ func Links(linkAlias, ownerAlias string, viewer any) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB { return query.Where(IsLinkVisible(linkAlias, ownerAlias, viewer)) }
 }
 
-// IsContact is the condition that owner has added contact.
+// IsContact is the condition that owner has added contact. OFFSET 0 keeps it one index lookup per
+// row; PostgreSQL would otherwise hash all contacts of owner for one page.
 func IsContact(owner, contact any) clause.Expr {
-	return gorm.Expr("EXISTS (SELECT FROM contacts AS added WHERE added.owner_id = ? AND added.contact_id = ?)",
+	return gorm.Expr("EXISTS (SELECT FROM contacts AS added WHERE added.owner_id = ? AND added.contact_id = ? OFFSET 0)",
 		owner, contact)
 }
 
@@ -70,7 +71,12 @@ func CanSendProposal(recipientAlias string, sender any) clause.Expr {
 
 // IsPublicLinkOf is the link's half of IsLinkVisible, for a query that checks the owner separately.
 func IsPublicLinkOf(linkAlias, ownerIDColumn string) string {
-	return linkAlias + ".is_public AND " + linkAlias + ".owner_id = " + ownerIDColumn
+	return IsLinkPublic(linkAlias) + " AND " + linkAlias + ".owner_id = " + ownerIDColumn
+}
+
+// IsLinkPublic is IsPublicLinkOf for any owner.
+func IsLinkPublic(linkAlias string) string {
+	return linkAlias + ".is_public"
 }
 
 // isUnblocked uses NOT IN, for which PostgreSQL hashes the viewer's blocks once per statement.
