@@ -56,6 +56,7 @@ func TestPurgeLeavesNoTraceInAnyTableOrFile(t *testing.T) {
 	other.Post("/reports", report).RequireStatus(http.StatusNoContent)
 	server.Block(other.User, purged.User)
 	server.Block(purged.User, other.User)
+	purged.SetDisplayName("Okonkwo Studio").RequireStatus(http.StatusOK)
 	requireRowInEveryTable(t, server, purged.ID)
 
 	deleteAccount(purged.User)

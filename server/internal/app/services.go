@@ -66,6 +66,7 @@ func buildTasks(services httpapi.Services, dispatcher *notification.Dispatcher) 
 	return job.Tasks{
 		QueueWeeklySummaries:              services.Insight.QueueWeeklySummaries,
 		ExpireSubscriptions:               services.Subscription.ExpireSubscriptions,
+		ApplyPendingRenames:               services.Network.ApplyPendingRenames,
 		PurgeAccounts:                     services.Account.PurgeAccounts,
 		DeleteExpiredSessions:             services.Auth.DeleteExpiredSessions,
 		DeleteExpiredEvents:               services.Insight.DeleteExpiredEvents,

@@ -21,6 +21,7 @@ type Task func(ctx context.Context) error
 type Tasks struct {
 	QueueWeeklySummaries              Task
 	ExpireSubscriptions               Task
+	ApplyPendingRenames               Task
 	PurgeAccounts                     Task
 	DeleteExpiredSessions             Task
 	DeleteExpiredEvents               Task
@@ -63,6 +64,7 @@ func (s *Scheduler) buildCron(ctx context.Context) (*cron.Cron, error) {
 		// Every UTC offset is a multiple of 15 minutes.
 		{"queue_weekly_summaries", "*/15 * * * *", s.tasks.QueueWeeklySummaries},
 		{"expire_subscriptions", "5 * * * *", s.tasks.ExpireSubscriptions},
+		{"apply_pending_renames", "10 * * * *", s.tasks.ApplyPendingRenames},
 		{"purge_accounts", "20 * * * *", s.tasks.PurgeAccounts},
 		{"delete_expired_sessions", "35 * * * *", s.tasks.DeleteExpiredSessions},
 		{"delete_expired_contact_notifications", "40 * * * *", s.tasks.DeleteExpiredContactNotifications},

@@ -16,6 +16,12 @@ type Contact struct {
 	CreatedAt time.Time
 }
 
+// PendingRename records that contacts.contact_search_name may hold an earlier name of UserID.
+type PendingRename struct {
+	ID     int64
+	UserID uuid.UUID
+}
+
 // Bookmark saves another user's link. LinkID is nil after that link is deleted.
 type Bookmark struct {
 	ID        uuid.UUID

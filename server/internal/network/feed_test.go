@@ -99,3 +99,20 @@ func TestFeedOmitsHiddenContactsBeforeApplyingTheLimit(t *testing.T) {
 
 	assert.Equal(t, []uuid.UUID{visibleLink.ID}, listFeedLinkIDs(viewer))
 }
+
+func TestFeedListsLinksThatAreOlderThanManyLinksOfOtherUsers(t *testing.T) {
+	server, viewer, earlierContact := startWithContact(t)
+	laterContact, otherUser := server.CreateUser("Ravi"), server.CreateUser("Zoe")
+	viewer.AddContact(laterContact)
+	earlierLink := server.InsertLink(earlierContact, true)
+	server.Clock.Advance(time.Minute)
+	for range 20 {
+		server.InsertLink(otherUser, true)
+	}
+	server.Clock.Advance(time.Minute)
+	middleLink := server.InsertLink(laterContact, true)
+	server.Clock.Advance(time.Minute)
+	newestLink := server.InsertLink(laterContact, true)
+
+	assert.Equal(t, []uuid.UUID{newestLink.ID, middleLink.ID, earlierLink.ID}, listFeedLinkIDs(viewer))
+}

@@ -52,7 +52,7 @@ func (s *Service) ListContacts(ctx context.Context, ownerID uuid.UUID, params ap
 	query := s.selectUsers(ctx, ownerID, "contacts.created_at").
 		Joins("JOIN contacts ON contacts.contact_id = users.id AND contacts.owner_id = ?", ownerID)
 	if params.Q != nil {
-		query = query.Where("strpos(users.search_name, ?) > 0", text.Fold(*params.Q))
+		query = query.Where(hasContactName(text.Fold(*params.Q)))
 	}
 	return buildUserPage(newTimeKeyset("contacts.created_at", "contacts.contact_id").FindPage(query, params.Cursor, params.Limit))
 }

@@ -47,7 +47,7 @@ var applicationKeysets = map[api.ApplicationSort]database.Keyset[applicationRow]
 		GetValues: func(row applicationRow) []any { return []any{row.SequenceNumber} },
 	},
 	api.ApplicationSortName: {
-		Columns:   []string{"applicant.search_name", "applications.sequence_number"},
+		Columns:   []string{"applications.applicant_search_name", "applications.sequence_number"},
 		GetValues: func(row applicationRow) []any { return []any{row.ApplicantSearchName, row.SequenceNumber} },
 	},
 }
@@ -64,7 +64,7 @@ func (s *Service) ListApplications(ctx context.Context, posterID, opportunityID 
 	}
 	if params.Q != nil {
 		searchText := text.Fold(*params.Q)
-		query = query.Where("(strpos(applicant.search_name, ?) > 0 OR strpos(applications.search_text, ?) > 0)",
+		query = query.Where("(strpos(applications.applicant_search_name, ?) > 0 OR strpos(applications.search_text, ?) > 0)",
 			searchText, searchText)
 	}
 	sort := api.ApplicationSortNewest
@@ -129,7 +129,7 @@ func queryReviewableApplications(db *gorm.DB, posterID uuid.UUID, opportunityID 
 func selectApplicationColumns(query *gorm.DB, posterID uuid.UUID, linkLimit int) *gorm.DB {
 	return query.Joins(applicantJoin).Select(`applications.id, applications.sequence_number, applications.opportunity_id,
 		applications.message, applications.status, applications.review_note, applications.viewed_at,
-		applications.created_at, applicant.search_name AS applicant_search_name, ? AS applicant`,
+		applications.created_at, applications.applicant_search_name, ? AS applicant`,
 		visibility.SelectProfile("applicant", posterID, linkLimit))
 }
 

@@ -3,6 +3,7 @@ package opportunity_test
 import (
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 	"time"
 
@@ -70,6 +71,26 @@ func TestListApplicationsSearchesNameAndMessageWithinTheOpportunity(t *testing.T
 	assert.Equal(t, []string{"Émile Roy"}, f.listApplicantNames("q=emile"))
 	assert.Equal(t, []string{"Émile Roy"}, f.listApplicantNames("q=RESOLVE"))
 	assert.Equal(t, []string{"Noor"}, f.listApplicantNames("q="+url.QueryEscape("%")))
+}
+
+func TestListApplicationsSortsByTheCurrentName(t *testing.T) {
+	f := newFixture(t)
+	renamed := f.createApplicant("Ana", "")
+	f.createApplicant("Ben", "")
+
+	renamed.SetDisplayName("Zoe").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Ben", "Zoe"}, f.listApplicantNames("sort=name"))
+}
+
+func TestListApplicationsIncludesTheLongestFoldedName(t *testing.T) {
+	f := newFixture(t)
+	// U+FDFA folds to 33 bytes, the most of any character. An index entry holds about 2,700.
+	name := strings.Repeat("ﷺ", 50)
+
+	f.createApplicant(name, "")
+
+	assert.Equal(t, []string{name}, f.listApplicantNames("sort=name"))
 }
 
 func TestPosterCannotReadWithdrawnApplication(t *testing.T) {

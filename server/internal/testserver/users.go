@@ -60,6 +60,11 @@ func (s *Server) CreateUser(displayName string) User {
 	}
 }
 
+// SetDisplayName renames the user through the API.
+func (u User) SetDisplayName(displayName string) Response {
+	return u.Put("/me/profile", api.ProfileUpdate{DisplayName: displayName, Category: api.CategoryOther})
+}
+
 // UpdateUser sets one column of the user's row.
 func (s *Server) UpdateUser(user User, column string, value any) {
 	s.t.Helper()
