@@ -22,16 +22,16 @@ CREATE TRIGGER update_applicant_search_names AFTER UPDATE OF search_name ON user
     FOR EACH ROW WHEN (OLD.search_name <> NEW.search_name) EXECUTE FUNCTION update_applicant_search_names();
 
 ALTER TABLE applications ADD COLUMN applicant_search_name text COLLATE "C" NOT NULL DEFAULT '';
-DROP INDEX applications_opportunity_id_status_sequence_number_idx;
 UPDATE applications SET applicant_search_name = users.search_name FROM users WHERE users.id = applicant_id;
 CREATE TRIGGER copy_applicant_search_name BEFORE INSERT ON applications
     FOR EACH ROW EXECUTE FUNCTION copy_applicant_search_name();
 CREATE INDEX applications_name_idx ON applications (opportunity_id, applicant_search_name, sequence_number);
--- Counts of visible applicants read only this index.
-CREATE INDEX applications_status_idx ON applications (opportunity_id, status, sequence_number) INCLUDE (applicant_id);
+
+-- With the included columns, the counts of an opportunity's visible applicants read only this index.
+ALTER TABLE applications DROP CONSTRAINT applications_opportunity_id_applicant_id_key,
+    ADD CONSTRAINT applications_applicant_key UNIQUE (opportunity_id, applicant_id) INCLUDE (status, sequence_number);
 
 -- +goose Down
 DROP FUNCTION copy_applicant_search_name, update_applicant_search_names CASCADE;
-ALTER TABLE applications DROP COLUMN applicant_search_name;
-DROP INDEX applications_status_idx;
-CREATE INDEX ON applications (opportunity_id, status, sequence_number);
+ALTER TABLE applications DROP COLUMN applicant_search_name,
+    DROP CONSTRAINT applications_applicant_key, ADD UNIQUE (opportunity_id, applicant_id);

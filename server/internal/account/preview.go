@@ -11,7 +11,8 @@ import (
 )
 
 // GetDeletionPreview counts what a deletion removes. Each count matches the user's own lists, so
-// it omits hidden users.
+// it omits hidden users. Applicants are counted per opportunity, because PostgreSQL would plan a join
+// for a single application.
 func (s *Service) GetDeletionPreview(ctx context.Context, userID uuid.UUID) (api.DeletionPreview, error) {
 	var preview api.DeletionPreview
 	err := s.db.WithContext(ctx).Raw(`SELECT
