@@ -1389,12 +1389,14 @@ components:
         placeCount: { type: integer }
         bookmarkCount: { type: integer }
         blockCount: { type: integer }
-        unseenAddedMeCount: { type: integer }
+        unseenAddedMeCount:
+          description: Users who added the caller since markAddedMeSeen, counted up to 100.
+          type: integer
         pendingProposalCount:
-          description: Received proposals that are pending.
+          description: Received proposals that are pending, counted up to 100.
           type: integer
         newApplicationCount:
-          description: Submitted applications to the caller's open opportunities.
+          description: Submitted applications to the caller's open opportunities, counted up to 100.
           type: integer
 
     ProfileUpdate:

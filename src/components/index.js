@@ -1,5 +1,6 @@
-export { Badge, CountBadge } from './base/Badge';
+export { Badge } from './base/Badge';
 export { GradientBackground } from './base/GradientBackground';
+export { CountBadge, getLabelWithBadge } from './base/CountBadge';
 export { Icon } from './base/Icon';
 export { IconCircle } from './base/IconCircle';
 export { ProgressBar } from './base/ProgressBar';

@@ -57,6 +57,18 @@ func TestSummaryOmitsActivityOfHiddenUser(t *testing.T) {
 	assert.Zero(t, getSummary(owner))
 }
 
+func TestSummaryCountsAtMost100VisibleRowsPerBadge(t *testing.T) {
+	server, owner, hiddenActor := startWithOwnerAndViewer(t)
+	insertActivity(server, owner, hiddenActor)
+	server.Suspend(hiddenActor)
+
+	for range 101 {
+		insertActivity(server, owner, server.CreateUser("Actor"))
+	}
+
+	assert.Equal(t, api.Summary{UnseenAddedMeCount: 100, PendingProposalCount: 100, NewApplicationCount: 100}, getSummary(owner))
+}
+
 func TestSummaryOmitsDecidedProposalsAndApplications(t *testing.T) {
 	server, owner, actor := startWithOwnerAndViewer(t)
 	insertActivity(server, owner, actor)

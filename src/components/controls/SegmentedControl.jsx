@@ -6,7 +6,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { palettes, useColors } from '@/theme';
 
-import { CountBadge } from '../base/Badge';
+import { CountBadge, getLabelWithBadge } from '../base/CountBadge';
 import { Text } from '../base/Text';
 import { Touchable } from './Touchable';
 
@@ -23,9 +23,7 @@ function Segment({ segment, isSelected, onDark, ...touchableProps }) {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={
-        badgeCount ? t('components.labelWithBadge', { label: title, total: badgeCount }) : title
-      }
+      aria-label={getLabelWithBadge(t, title, badgeCount)}
       {...touchableProps}
     >
       <View

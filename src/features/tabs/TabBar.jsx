@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { CountBadge, Icon, IconButton, Text, Touchable } from '@/components';
+import { CountBadge, getLabelWithBadge, Icon, IconButton, Text, Touchable } from '@/components';
 import { useSummary } from '@/hooks/useSummary';
 import { useTheme } from '@/theme';
 
@@ -36,7 +36,7 @@ function Tab({ routeName, isSelected, onPress }) {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={badgeCount ? t('components.labelWithBadge', { label, total: badgeCount }) : label}
+      aria-label={getLabelWithBadge(t, label, badgeCount)}
       onPress={onPress}
       className={twMerge(
         'flex-1 items-center justify-center rounded-full',

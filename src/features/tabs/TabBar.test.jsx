@@ -8,7 +8,7 @@ const summary = {
   blockCount: 0,
   unseenAddedMeCount: 2,
   pendingProposalCount: 1,
-  newApplicationCount: 120,
+  newApplicationCount: 4,
 };
 
 test('opens the pressed tab and marks it selected', async () => {
@@ -24,5 +24,11 @@ test('counts new people on Network, and proposals plus applications on Workspace
   await renderApp('/', { records: { summary } });
 
   expect(await screen.findByRole('tab', { name: 'Network, 2 new' })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Workspace, 121 new' })).toHaveTextContent(/99\+/);
+  expect(screen.getByRole('tab', { name: 'Workspace, 5 new' })).toBeOnTheScreen();
+});
+
+test('shows and announces a count above 99 as 99+', async () => {
+  await renderApp('/', { records: { summary: { ...summary, unseenAddedMeCount: 100 } } });
+
+  expect(await screen.findByRole('tab', { name: 'Network, 99+ new' })).toHaveTextContent(/99\+/);
 });
