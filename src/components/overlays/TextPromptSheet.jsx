@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-import { useTextRules } from '@/hooks/useTextRules';
 import { normalizeText } from '@/utils/text';
 
 import { Button } from '../controls/Button';
@@ -18,21 +17,14 @@ export function TextPromptSheet({
   onDismiss,
   title,
   initialText,
-  maxCount,
-  requiredMessage,
   validate = () => true,
   submitButton,
   onSubmit,
   error,
   ...fieldProps
 }) {
-  const getTextRules = useTextRules();
   const { control, formState, handleSubmit, reset } = useForm({ values: { text: initialText } });
   const submitText = handleSubmit(({ text }) => onSubmit(normalizeText(text)));
-  const validators = {
-    length: getTextRules({ maxCount, requiredMessage }).validate,
-    custom: (text) => validate(normalizeText(text)),
-  };
 
   return (
     <Sheet
@@ -49,8 +41,7 @@ export function TextPromptSheet({
       <FormTextField
         control={control}
         name="text"
-        rules={{ validate: validators }}
-        maxCount={maxCount}
+        validate={(text) => validate(normalizeText(text))}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={submitText}

@@ -2,12 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipGroup, ErrorNotice, FormTextField, Sheet, Text } from '@/components';
+import { Chip, ChipGroup, FormTextField, Sheet, SubmitFooter, Text } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { useApi } from '@/hooks/useApi';
 import { useIdempotentBody } from '@/hooks/useIdempotentBody';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useTextRules } from '@/hooks/useTextRules';
 
 const REPORT_REASONS = ['spam', 'impersonation', 'abuse', 'other'];
 
@@ -15,8 +13,6 @@ const REPORT_REASONS = ['spam', 'impersonation', 'abuse', 'other'];
 export function ReportSheet({ user, visible, onClose, onReported }) {
   const { t } = useTranslation();
   const api = useApi();
-  const isOffline = useIsOffline();
-  const getTextRules = useTextRules();
   const addClientId = useIdempotentBody();
   const { control, formState, handleSubmit, reset } = useForm({
     defaultValues: { reason: null, note: '' },
@@ -46,11 +42,9 @@ export function ReportSheet({ user, visible, onClose, onReported }) {
       isDirty={Boolean(formState.dirtyFields.note)}
       title={t('moderation.report.action')}
       footer={
-        <Button
-          size="large"
+        <SubmitFooter
+          mutation={createReport}
           title={t('moderation.report.submit')}
-          loading={createReport.isPending}
-          disabled={isOffline}
           onPress={handleSubmit((values) => createReport.mutate(values))}
         />
       }
@@ -69,13 +63,11 @@ export function ReportSheet({ user, visible, onClose, onReported }) {
       <FormTextField
         control={control}
         name="note"
-        rules={getTextRules({ maxCount: TEXT_LIMITS.note })}
         label={t('moderation.report.note')}
         placeholder={t('moderation.report.notePlaceholder')}
         maxCount={TEXT_LIMITS.note}
         multiline
       />
-      <ErrorNotice error={createReport.error} />
     </Sheet>
   );
 }

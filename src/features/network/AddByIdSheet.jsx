@@ -77,7 +77,7 @@ export function AddByIdSheet({ visible, onClose }) {
       <FormTextField
         control={control}
         name="input"
-        rules={{ validate: validateInput }}
+        validate={validateInput}
         label={t('network.addById.label')}
         hint={isOffline ? t('network.addById.offlineHint') : t('network.addById.hint')}
         placeholder={PLACEHOLDER}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
-import { useTextRules } from '@/hooks/useTextRules';
 
 import { CategoryPicker } from './CategoryPicker';
 import { PhotoField } from './PhotoField';
@@ -11,7 +10,6 @@ import { PhotoField } from './PhotoField';
 /** The fields of Onboarding and Edit profile. */
 export function ProfileFields({ control }) {
   const { t } = useTranslation();
-  const getTextRules = useTextRules();
 
   return (
     <>
@@ -20,10 +18,8 @@ export function ProfileFields({ control }) {
         control={control}
         name="displayName"
         label={t('profile.form.name')}
-        rules={getTextRules({
-          maxCount: TEXT_LIMITS.displayName,
-          requiredMessage: t('profile.form.nameRequired'),
-        })}
+        maxCount={TEXT_LIMITS.displayName}
+        requiredMessage={t('profile.form.nameRequired')}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
@@ -47,7 +43,6 @@ export function ProfileFields({ control }) {
         label={t('profile.form.bio')}
         placeholder={t('profile.form.bioPlaceholder')}
         maxCount={TEXT_LIMITS.bio}
-        rules={getTextRules({ maxCount: TEXT_LIMITS.bio })}
         multiline
       />
     </>

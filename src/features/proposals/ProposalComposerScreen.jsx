@@ -12,7 +12,6 @@ import {
   useToast,
 } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
-import { useTextRules } from '@/hooks/useTextRules';
 import { formatShortId } from '@/utils/formatShortId';
 import { normalizeText } from '@/utils/text';
 
@@ -23,7 +22,6 @@ export function ProposalComposerScreen() {
   const { shortId = '', displayName = formatShortId(shortId) } = useLocalSearchParams();
   const goBack = useGoBack();
   const showToast = useToast();
-  const getTextRules = useTextRules();
   const sendProposal = useSendProposal();
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { title: '', body: '' },
@@ -74,10 +72,7 @@ export function ProposalComposerScreen() {
         label={t('proposals.composer.titleLabel')}
         placeholder={t('proposals.composer.titlePlaceholder')}
         maxCount={TEXT_LIMITS.proposalTitle}
-        rules={getTextRules({
-          maxCount: TEXT_LIMITS.proposalTitle,
-          requiredMessage: t('proposals.composer.titleRequired'),
-        })}
+        requiredMessage={t('proposals.composer.titleRequired')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={focusBody}
@@ -89,10 +84,7 @@ export function ProposalComposerScreen() {
         label={t('proposals.composer.bodyLabel')}
         placeholder={t('proposals.composer.bodyPlaceholder')}
         maxCount={TEXT_LIMITS.proposalBody}
-        rules={getTextRules({
-          maxCount: TEXT_LIMITS.proposalBody,
-          requiredMessage: t('proposals.composer.bodyRequired'),
-        })}
+        requiredMessage={t('proposals.composer.bodyRequired')}
       />
     </SheetScreen>
   );

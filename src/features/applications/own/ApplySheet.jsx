@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, Sheet, SubmitFooter, SwitchRow, useToast } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useTextRules } from '@/hooks/useTextRules';
 import { normalizeText } from '@/utils/text';
 
 import { ApplicantDisclosure } from './ApplicantDisclosure';
@@ -13,7 +12,6 @@ import { useCreateApplication } from './ownApplicationQueries';
 export function ApplySheet({ opportunity, visible, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getTextRules = useTextRules();
   const { proposalPolicy } = useCurrentUser();
   const createApplication = useCreateApplication(opportunity);
   const { control, formState, handleSubmit, reset } = useForm({
@@ -60,7 +58,6 @@ export function ApplySheet({ opportunity, visible, onClose }) {
         label={t('applications.apply.messageLabel')}
         placeholder={t('applications.apply.messagePlaceholder')}
         maxCount={TEXT_LIMITS.applicationMessage}
-        rules={getTextRules({ maxCount: TEXT_LIMITS.applicationMessage })}
       />
       <Controller
         control={control}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, Notice, SheetScreen, SubmitFooter } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { useClientId } from '@/hooks/useClientId';
-import { useTextRules } from '@/hooks/useTextRules';
 import { normalizeText } from '@/utils/text';
 
 import { createLink, editLink } from '../data/libraryChanges';
@@ -21,7 +20,6 @@ import { PlatformPicker } from './PlatformPicker';
 /** The editor of `link`, or of a new link without it. */
 export function LinkForm({ library, link, initialGroupId, onPasteSeveral }) {
   const { t } = useTranslation();
-  const getTextRules = useTextRules();
   const [newLinkId] = useClientId();
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     defaultValues: getDefaultValues(link, initialGroupId),
@@ -97,7 +95,6 @@ export function LinkForm({ library, link, initialGroupId, onPasteSeveral }) {
         label={t('links.editor.title')}
         placeholder={target ? getLinkTitle(target, t) : t('links.editor.titlePlaceholder')}
         maxCount={TEXT_LIMITS.linkTitle}
-        rules={getTextRules({ maxCount: TEXT_LIMITS.linkTitle })}
         returnKeyType="done"
       />
       <LinkSettingsFields control={control} groups={library.groups} />

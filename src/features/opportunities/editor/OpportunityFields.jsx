@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components';
 import { TEXT_LIMITS } from '@/constants/textLimits';
 import { CategoryPicker } from '@/features/profile/CategoryPicker';
-import { useTextRules } from '@/hooks/useTextRules';
 
 import { KindPicker } from './KindPicker';
 
 export function OpportunityFields({ form: { control, setFocus } }) {
   const { t } = useTranslation();
-  const getTextRules = useTextRules();
   const focusDescription = () => setFocus('description');
 
   return (
@@ -26,10 +24,7 @@ export function OpportunityFields({ form: { control, setFocus } }) {
         label={t('opportunities.editor.titleLabel')}
         placeholder={t('opportunities.editor.titlePlaceholder')}
         maxCount={TEXT_LIMITS.opportunityTitle}
-        rules={getTextRules({
-          maxCount: TEXT_LIMITS.opportunityTitle,
-          requiredMessage: t('opportunities.editor.titleRequired'),
-        })}
+        requiredMessage={t('opportunities.editor.titleRequired')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={focusDescription}
@@ -41,10 +36,7 @@ export function OpportunityFields({ form: { control, setFocus } }) {
         label={t('opportunities.editor.descriptionLabel')}
         placeholder={t('opportunities.editor.descriptionPlaceholder')}
         maxCount={TEXT_LIMITS.opportunityDescription}
-        rules={getTextRules({
-          maxCount: TEXT_LIMITS.opportunityDescription,
-          requiredMessage: t('opportunities.editor.descriptionRequired'),
-        })}
+        requiredMessage={t('opportunities.editor.descriptionRequired')}
       />
       <Controller
         control={control}
