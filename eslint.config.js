@@ -10,7 +10,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo',
     'android',
-    'dist',
+    '**/dist',
     'ios',
     'playwright-report',
     'screenshots',

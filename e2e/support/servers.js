@@ -12,10 +12,12 @@ export const ROOT_DIRECTORY = path.join(__dirname, '../..');
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://localhost:${METRO_PORT}`;
 
-// The tests use DATABASE_URL's server, but never its database.
-const databaseUrl = new URL(DATABASE_URL);
-databaseUrl.pathname = E2E_DATABASE;
-export const E2E_DATABASE_URL = databaseUrl.href;
+/** The tests use DATABASE_URL's server, but never its database. */
+export function buildDatabaseUrl(databaseName) {
+  return Object.assign(new URL(DATABASE_URL), { pathname: databaseName }).href;
+}
+
+export const E2E_DATABASE_URL = buildDatabaseUrl(E2E_DATABASE);
 
 /** Playwright's `webServer` setting. Servers that already listen on these ports are reused. */
 export const webServers = [
