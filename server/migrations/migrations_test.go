@@ -74,3 +74,16 @@ func TestApplicantSearchFindsNameOfTheFirstRelease(t *testing.T) {
 
 	assert.Len(t, testserver.ListAll[api.Application](maya, "/opportunities/"+mayaOpportunityID+"/applications?q=jonas"), 1)
 }
+
+// PostgreSQL rejects a prepared SELECT * once its table has gained a column.
+func TestRunningServerToleratesANewColumnInEveryTable(t *testing.T) {
+	server := testserver.New(t)
+	server.CreatePopulatedPair("Maya", "Jonas")
+
+	for table := range server.DumpTables() {
+		require.NoError(t, server.DB.Exec("ALTER TABLE "+table+" ADD COLUMN next_release text").Error)
+	}
+	server.CreatePopulatedPair("Noor", "Ravi")
+
+	assert.Equal(t, 4, server.CountRows("applications"))
+}

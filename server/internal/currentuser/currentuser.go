@@ -21,7 +21,8 @@ func Find(db *gorm.DB, userID uuid.UUID, now time.Time) (api.User, error) {
 		api.NotificationPrefs
 	}
 	err := db.Table("users").
-		Select("users.*, prefs.connections, prefs.proposals, prefs.applications, prefs.weekly").
+		Select(`id, short_id, email, display_name, bio, category, photo_file_name, discoverable, proposal_policy, theme,
+			locale, time_zone, pro_until, created_at, prefs.connections, prefs.proposals, prefs.applications, prefs.weekly`).
 		Joins("JOIN notification_prefs AS prefs ON prefs.user_id = users.id").
 		Where("users.id = ?", userID).Take(&row).Error
 	if err != nil {

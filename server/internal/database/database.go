@@ -43,6 +43,8 @@ func Open(ctx context.Context, databaseURL string, poolSize int, timeSource cloc
 		DisableAutomaticPing:   true,
 		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": buildLiteralLimit},
 		NowFunc:                timeSource.Now,
+		// A prepared SELECT * fails once another server's migration has added a column.
+		QueryFields: true,
 		// Statements contain personal data. Callers log the returned errors instead.
 		Logger: logger.Discard,
 	})

@@ -8,9 +8,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"octavo/server/api"
+	"octavo/server/internal/database"
 	"octavo/server/internal/model"
 	"octavo/server/internal/visibility"
 )
@@ -92,7 +92,8 @@ func scheduleDecisionBatch(tx *gorm.DB, posterID uuid.UUID, decisions []Decision
 // decision.
 func deleteWaitingDecisions(tx *gorm.DB, applicationIDs []uuid.UUID) (map[uuid.UUID]api.ApplicationStatus, error) {
 	var messages []model.OutboxMessage
-	err := tx.Clauses(clause.Returning{}).Where("record_id IN ?", applicationIDs).Delete(&messages).Error
+	err := tx.Raw("DELETE FROM outbox_messages WHERE record_id = ANY(?) RETURNING record_id, payload",
+		database.NewArray(applicationIDs)).Find(&messages).Error
 	if err != nil {
 		return nil, fmt.Errorf("delete waiting decisions of %d applications: %w", len(applicationIDs), err)
 	}
@@ -113,7 +114,7 @@ func (d *Dispatcher) announceDueDecisions(ctx context.Context) (bool, error) {
 	}
 	err := d.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		err := tx.Raw(`WITH message AS (DELETE FROM outbox_messages WHERE id = ANY (ARRAY(?)) RETURNING *)
-			SELECT message.*, ? AS is_actor_visible
+			SELECT message.actor_id, message.recipient_id, message.payload, ? AS is_actor_visible
 			FROM message JOIN users AS actor ON actor.id = message.actor_id
 			ORDER BY message.due_at, message.id`,
 			lockDueMessages(tx, channelEvent, now, announcementBatchSize),

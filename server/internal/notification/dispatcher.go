@@ -97,7 +97,8 @@ func (d *Dispatcher) deliverNext(ctx context.Context, channel string) (bool, err
 	var message model.OutboxMessage
 	claim := db.Raw(`UPDATE outbox_messages
 		SET attempt_count = attempt_count + 1, due_at = ?::timestamptz + interval '1 minute' * 2 ^ attempt_count
-		WHERE id = (?) RETURNING *`, now, lockDueMessages(db, channel, now, 1)).Find(&message)
+		WHERE id = (?) RETURNING id, channel, kind, recipient_id, actor_id, payload, attempt_count`,
+		now, lockDueMessages(db, channel, now, 1)).Find(&message)
 	if claim.Error != nil {
 		return false, fmt.Errorf("claim %s message: %w", channel, claim.Error)
 	}

@@ -14,7 +14,9 @@ import (
 // recipient is read at delivery, so that a toggle, block, sign-out or deletion also stops the
 // messages that are already queued.
 type recipient struct {
-	model.User
+	ShortID, Email        *string
+	DisplayName, TimeZone string
+	Locale                api.Locale
 	api.NotificationPrefs
 	IsActive     bool
 	DeviceTokens []string `gorm:"serializer:json"`
@@ -43,7 +45,8 @@ func (d *Dispatcher) sendMessage(ctx context.Context, message model.OutboxMessag
 func findRecipient(db *gorm.DB, message model.OutboxMessage) (recipient, error) {
 	var row recipient
 	err := db.Table("users").
-		Select(`users.*, prefs.connections, prefs.proposals, prefs.applications, prefs.weekly,
+		Select(`short_id, email, display_name, locale, time_zone,
+			prefs.connections, prefs.proposals, prefs.applications, prefs.weekly,
 			`+visibility.IsUserActive("users")+` AS is_active,
 			(SELECT json_agg(token ORDER BY token) FROM device_tokens WHERE user_id = users.id) AS device_tokens,
 			(SELECT display_name FROM users AS actor WHERE actor.id = ? AND ?) AS actor_name`,

@@ -31,8 +31,9 @@ func readPlaceholders(t *testing.T, locale api.Locale) map[string][]string {
 
 func renderBody(t *testing.T, locale api.Locale, message model.OutboxMessage) string {
 	t.Helper()
-	user := model.User{DisplayName: "Noor", ShortID: new("K7M2QX9D"), Locale: locale, TimeZone: "UTC"}
-	_, body, err := renderMessage(message, recipient{User: user, ActorName: new("<b>{{.Name}}</b> & Co")})
+	_, body, err := renderMessage(message, recipient{
+		DisplayName: "Noor", ShortID: new("K7M2QX9D"), Locale: locale, TimeZone: "UTC", ActorName: new("<b>{{.Name}}</b> & Co"),
+	})
 	require.NoError(t, err)
 	return body
 }

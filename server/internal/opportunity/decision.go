@@ -78,7 +78,8 @@ func lockApplication(tx *gorm.DB, applicationID uuid.UUID) (lockedApplication, e
 		Scopes(visibility.Users("applicant", gorm.Expr("poster.id")))
 
 	var application lockedApplication
-	err := tx.Table("applications").Select("applications.*, (?) AS visible_poster_id", visiblePosterID).
+	err := tx.Table("applications").
+		Select("id, opportunity_id, applicant_id, status, review_note, viewed_at, (?) AS visible_poster_id", visiblePosterID).
 		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("applications.id = ?", applicationID).
 		Take(&application).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

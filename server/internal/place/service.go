@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"octavo/server/api"
 	"octavo/server/internal/apperror"
@@ -103,8 +102,9 @@ func (s *Service) CreatePlace(ctx context.Context, ownerID uuid.UUID, input api.
 // RenamePlace changes the name of a place.
 func (s *Service) RenamePlace(ctx context.Context, ownerID, placeID uuid.UUID, name string) (api.Place, error) {
 	var place model.Place
-	result := s.db.WithContext(ctx).Model(&place).Clauses(clause.Returning{}).
-		Where("id = ? AND owner_id = ?", placeID, ownerID).Update("name", text.CollapseWhitespace(name))
+	result := s.db.WithContext(ctx).Raw(`UPDATE places SET name = ? WHERE id = ? AND owner_id = ?
+		RETURNING id, provider_place_id, name, address, lat, lng, created_at`,
+		text.CollapseWhitespace(name), placeID, ownerID).Find(&place)
 	if result.Error != nil {
 		return api.Place{}, fmt.Errorf("rename place %s: %w", placeID, result.Error)
 	}
