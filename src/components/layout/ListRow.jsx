@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useHasLargeText } from '@/hooks/useIsNarrow';
+
 import { Icon } from '../base/Icon';
 import { IconCircle } from '../base/IconCircle';
 import { Text } from '../base/Text';
@@ -9,6 +11,7 @@ import { Touchable } from '../controls/Touchable';
 /**
  * A row with a title and a subtitle. `trailing` is part of the press target; `accessory` renders
  * beside it, because a screen reader cannot reach a control that is nested in another.
+ * `wideTrailing` is a `trailing` with text of its own, which large text moves under the subtitle.
  */
 export function ListRow({
   title,
@@ -19,13 +22,15 @@ export function ListRow({
   tone,
   leading = icon && <IconCircle icon={icon} tone={tone} />,
   trailing,
+  wideTrailing,
   accessory,
   onPress,
-  chevron = Boolean(onPress) && !trailing && !accessory,
+  chevron = Boolean(onPress) && !trailing && !wideTrailing && !accessory,
   className,
   children,
   ...containerProps
 }) {
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   const row = (
     <Container
@@ -49,7 +54,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {hasLargeText && wideTrailing && <View className="flex-row pt-1">{wideTrailing}</View>}
       </View>
+      {!hasLargeText && wideTrailing}
       {trailing}
       {chevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
     </Container>

@@ -40,7 +40,7 @@ export function LinkQrSheet({ link, visible, onClose }) {
           </View>
           <View className="max-w-full flex-row items-center gap-2">
             <PlatformIcon platform={link.platform} size={24} />
-            <Text ltr weight="semibold" numberOfLines={2} className="shrink">
+            <Text ltr weight="semibold" numberOfLines={2} className="min-w-0 shrink">
               {formatDisplayUrl(link.url)}
             </Text>
           </View>

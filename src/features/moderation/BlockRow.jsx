@@ -32,7 +32,7 @@ export function BlockRow({ block, isPending, onUnblock }) {
       title={block.displayName ?? t('moderation.list.unknownName')}
       subtitle={formatShortId(block.shortId)}
       subtitleLtr
-      accessory={
+      wideTrailing={
         <Button
           variant="secondary"
           size="small"

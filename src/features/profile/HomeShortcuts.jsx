@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card, IconCircle, ListRow, Text } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSummary } from '@/hooks/useSummary';
 
 // The window width that three tiles need at the default text size. Below it they become rows.
@@ -26,7 +27,7 @@ function ShortcutTile({ icon, title, subtitle, onPress }) {
 /** Leads to the link library, places and bookmarks. A count is omitted until it has loaded. */
 export function HomeShortcuts({ linkCount }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_TILE_LAYOUT_WIDTH);
   const { plan, freePlanLimits } = useCurrentUser();
   const { data: summary } = useSummary();
 
@@ -58,7 +59,7 @@ export function HomeShortcuts({ linkCount }) {
     },
   ];
 
-  if (width / fontScale < MIN_TILE_LAYOUT_WIDTH) {
+  if (isNarrow) {
     return (
       <Card divided>
         {shortcuts.map((shortcut) => (

@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Avatar, Card, CategoryBadge, ShortId, Skeleton, Text } from '@/components';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 const AVATAR_SIZE = 96;
 const MAX_LARGE_NAME_LENGTH = 22;
@@ -10,8 +11,7 @@ const MIN_ROW_LAYOUT_WIDTH = 280;
 
 /** A person's details beside their photo. `children` are the actions in the footer band. */
 export function ProfileCard({ user, children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
+  const isRow = !useIsNarrow(MIN_ROW_LAYOUT_WIDTH);
   const nameVariant = user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'title';
 
   return (

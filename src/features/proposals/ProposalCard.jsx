@@ -15,7 +15,7 @@ export function ProposalCard({ proposal }) {
       <UserRow
         user={proposal.otherUser}
         subtitle={formatRelativeTime(proposal.createdAt)}
-        trailing={<ProposalStatusBadge status={proposal.status} />}
+        wideTrailing={<ProposalStatusBadge status={proposal.status} />}
         className="p-0"
       />
       <View className="gap-1">

@@ -2,11 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { queryKeys } from '@/api/queryKeys';
 import { Button, Screen, useAnnouncement, useGoBack } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useIsNarrow';
 import { useServices } from '@/hooks/useServices';
 
 import { BenefitList } from './BenefitList';
@@ -30,6 +32,14 @@ function getReasonMessage(reason, freePlanLimits, t) {
   }
 }
 
+/** Keeps the light status bar readable after the hero has scrolled away. */
+function StatusBarBackdrop() {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="absolute inset-x-0 top-0 z-10 bg-primary" style={{ height: insets.top }} />
+  );
+}
+
 export function PaywallScreen() {
   const { t } = useTranslation();
   const { reason } = useLocalSearchParams();
@@ -38,6 +48,7 @@ export function PaywallScreen() {
   const { plan, proUntil, freePlanLimits } = useCurrentUser();
   const goBack = useGoBack();
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const purchase = usePurchase();
   const isPro = plan === 'pro';
   const offerQuery = useQuery({
@@ -47,19 +58,21 @@ export function PaywallScreen() {
   });
   useAnnouncement(isPro ? t('subscription.activeTitle') : undefined);
 
+  const actions = isPro ? (
+    <Button size="large" title={t('subscription.continue')} onPress={goBack} />
+  ) : (
+    <PurchaseActions offerQuery={offerQuery} purchase={purchase} />
+  );
+
   return (
     <Screen
       onDark
       topInset={false}
       showOfflineBanner={false}
       contentClassName="gap-0 px-0 pt-0"
-      footer={
-        isPro ? (
-          <Button size="large" title={t('subscription.continue')} onPress={goBack} />
-        ) : (
-          <PurchaseActions offerQuery={offerQuery} purchase={purchase} />
-        )
-      }
+      header={hasLargeText && <StatusBarBackdrop />}
+      // With large text, fixed actions would cover the benefits and might not fit.
+      footer={hasLargeText ? undefined : actions}
     >
       {isPro ? (
         <PaywallHero
@@ -74,8 +87,9 @@ export function PaywallScreen() {
           message={getReasonMessage(reason, freePlanLimits, t)}
         />
       )}
-      <View className="-mt-12 px-4">
+      <View className="-mt-12 gap-3 px-4">
         <BenefitList />
+        {hasLargeText && actions}
       </View>
     </Screen>
   );

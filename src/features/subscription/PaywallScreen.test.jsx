@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { billing as productionBilling } from '@/services/billing';
 import { buildPlaces } from '@test/fixtures/places';
@@ -190,5 +191,18 @@ describe('receipt recovery', () => {
     });
 
     expect(api.getRequests('submitReceipt')).toEqual([]);
+  });
+});
+
+describe('at 200% text size', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 390, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('scrolls Subscribe with the benefits', async () => {
+    await renderPaywall();
+
+    const content = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+    expect(await content.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   });
 });

@@ -12,29 +12,42 @@ import { ShortlistActions } from '../ShortlistActions';
 import { ApplicantLinks } from './ApplicantLinks';
 import { DecisionSwipe } from './DecisionSwipe';
 
-function ReviewIndicator({ application }) {
+function ApplicantRow({ application }) {
   const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
   const hasNoteDraft = useNoteDraftStore((state) => application.id in state.drafts);
+  const hasNote = hasNoteDraft || Boolean(application.reviewNote);
+  const isUnread = !hasNote && !application.viewedAt && application.status === 'submitted';
 
-  if (hasNoteDraft) {
-    return <Badge tone="warning" icon="document-text" label={t('applications.note.unsaved')} />;
-  }
-  if (application.reviewNote) {
-    return <Badge icon="document-text" label={t('applications.note.badge')} />;
-  }
-  if (application.viewedAt || application.status !== 'submitted') return null;
   return (
-    <View
-      role="img"
-      aria-label={t('applications.review.unread')}
-      className="h-2.5 w-2.5 rounded-full bg-primary"
+    <UserRow
+      user={application.applicant}
+      detail={formatRelativeTime(application.createdAt)}
+      wideTrailing={
+        hasNote && (
+          <Badge
+            icon="document-text"
+            tone={hasNoteDraft ? 'warning' : 'neutral'}
+            label={hasNoteDraft ? t('applications.note.unsaved') : t('applications.note.badge')}
+          />
+        )
+      }
+      trailing={
+        isUnread && (
+          <View
+            role="img"
+            aria-label={t('applications.review.unread')}
+            className="h-2.5 w-2.5 rounded-full bg-primary"
+          />
+        )
+      }
+      className="p-0"
     />
   );
 }
 
 export const ApplicantCard = memo(function ApplicantCard({ application, onOpen, onDecide }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
   const isOffline = useIsOffline();
   const { applicant, message } = application;
   const nextStatuses = NEXT_STATUSES[application.status];
@@ -52,12 +65,7 @@ export const ApplicantCard = memo(function ApplicantCard({ application, onOpen, 
           onPress={() => onOpen(application)}
           className="gap-2.5 px-4 pb-2 pt-4"
         >
-          <UserRow
-            user={applicant}
-            detail={formatRelativeTime(application.createdAt)}
-            trailing={<ReviewIndicator application={application} />}
-            className="p-0"
-          />
+          <ApplicantRow application={application} />
           <Text tone={message ? 'text' : 'secondary'} numberOfLines={3}>
             {message || t('applications.noMessage')}
           </Text>

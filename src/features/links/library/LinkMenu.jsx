@@ -35,7 +35,7 @@ function SharingActions({ link, onClose, onShowQrCode }) {
     <View className="gap-3.5 px-2.5 pb-2">
       <View className="flex-row items-center gap-2">
         <PlatformIcon platform={link.platform} size={24} />
-        <Text ltr tone="secondary" numberOfLines={2} className="flex-1">
+        <Text ltr tone="secondary" numberOfLines={2} className="min-w-0 flex-1">
           {formatDisplayUrl(link.url)}
         </Text>
       </View>
