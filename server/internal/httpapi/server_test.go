@@ -50,7 +50,7 @@ func TestRequestLogHoldsRoutePatternsAndNoPersonalData(t *testing.T) {
 	server := testserver.New(t)
 	user := server.SignIn(server.CreateUser("Maya").Subject)
 
-	user.Put("/me/profile", api.ProfileUpdate{DisplayName: "Okafor", Category: api.CategoryArtist})
+	user.SetDisplayName("Okafor")
 	user.Get("/p/" + user.ShortID)
 	user.Get("/users/search?q=Okafor&limit=Okafor")
 

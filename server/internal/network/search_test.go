@@ -47,8 +47,7 @@ func TestSearchOmitsTheCaller(t *testing.T) {
 
 func TestSearchFindsUpdatedName(t *testing.T) {
 	server := testserver.New(t)
-	createDiscoverableUser(server, "Maya").
-		Put("/me/profile", api.ProfileUpdate{DisplayName: "Łena", Category: api.CategoryArtist}).RequireStatus(http.StatusOK)
+	createDiscoverableUser(server, "Maya").SetDisplayName("Łena").RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []string{"Łena"}, listNames(server.CreateUser("Jonas"), "/users/search?q=le"))
 }

@@ -19,14 +19,10 @@ func decodeUser(response testserver.Response) api.User {
 	return testserver.Decode[api.User](response, http.StatusOK)
 }
 
-func putDisplayName(user testserver.User, displayName string) testserver.Response {
-	return user.Put("/me/profile", api.ProfileUpdate{DisplayName: displayName, Category: api.CategoryArtist})
-}
-
 func TestFirstProfileUpdateAssignsShortID(t *testing.T) {
 	user := testserver.New(t).SignIn("maya")
 
-	actual := decodeUser(putDisplayName(user, "Maya"))
+	actual := decodeUser(user.SetDisplayName("Maya"))
 
 	require.NotNil(t, actual.ShortID)
 	assert.Regexp(t, `^[A-HJ-NP-Z2-9]{8}$`, *actual.ShortID)
@@ -35,14 +31,14 @@ func TestFirstProfileUpdateAssignsShortID(t *testing.T) {
 func TestLaterProfileUpdateKeepsShortID(t *testing.T) {
 	user := testserver.New(t).CreateUser("Maya")
 
-	assert.Equal(t, &user.ShortID, decodeUser(putDisplayName(user, "Maya Okafor")).ShortID)
+	assert.Equal(t, &user.ShortID, decodeUser(user.SetDisplayName("Maya Okafor")).ShortID)
 }
 
 func TestConcurrentOnboardingIssuesOneShortID(t *testing.T) {
 	server := testserver.New(t)
 	user := server.SignIn("maya")
 
-	testserver.RunConcurrently(8, func(int) api.User { return decodeUser(putDisplayName(user, "Maya")) })
+	testserver.RunConcurrently(8, func(int) api.User { return decodeUser(user.SetDisplayName("Maya")) })
 
 	assert.Equal(t, 1, server.CountRows("issued_short_ids"))
 }
@@ -78,13 +74,13 @@ func TestProfileUpdateWithoutBioClearsIt(t *testing.T) {
 	user := server.CreateUser("Maya")
 	server.UpdateUser(user, "bio", "Films")
 
-	assert.Empty(t, decodeUser(putDisplayName(user, "Maya")).Bio)
+	assert.Empty(t, decodeUser(user.SetDisplayName("Maya")).Bio)
 }
 
 func TestDisplayNameLengthCountsCodePointsAfterNormalization(t *testing.T) {
 	user := testserver.New(t).CreateUser("Maya")
 
-	putDisplayName(user, " "+strings.Repeat("e\u0301", 25)+strings.Repeat("🎬", 25)).RequireStatus(http.StatusOK)
+	user.SetDisplayName(" " + strings.Repeat("e\u0301", 25) + strings.Repeat("🎬", 25)).RequireStatus(http.StatusOK)
 }
 
 func TestProfileUpdateNamesTheInvalidField(t *testing.T) {
