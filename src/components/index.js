@@ -1,6 +1,6 @@
 export { Badge } from './base/Badge';
-export { GradientBackground } from './base/GradientBackground';
 export { CountBadge, getLabelWithBadge } from './base/CountBadge';
+export { GradientBackground } from './base/GradientBackground';
 export { Icon } from './base/Icon';
 export { IconCircle } from './base/IconCircle';
 export { ProgressBar } from './base/ProgressBar';

@@ -13,7 +13,7 @@ import (
 	"octavo/server/internal/visibility"
 )
 
-// recentLinksPerContact keeps a scan of recent links that fails cheaper than the lookups that follow.
+// recentLinksPerContact bounds the scan of recent links, so that it costs less than one lookup per contact.
 const recentLinksPerContact = 4
 
 type feedRow struct {

@@ -20,13 +20,13 @@ export function FormTextField({
 }) {
   const { t } = useTranslation();
 
-  function validateText(value, formValues) {
+  function validateText(value) {
     const characterCount = countCharacters(value ?? '');
     if (characterCount === 0 && requiredMessage) return requiredMessage;
     if (characterCount > (maxCount ?? Infinity)) {
       return t('common.textTooLong', { count: characterCount - maxCount });
     }
-    return validate(value, formValues);
+    return validate(value);
   }
 
   return (
